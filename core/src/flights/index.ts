@@ -1,0 +1,2 @@
+export * from './flightTime';
+export * from './stateMachine';

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema, instantSchema, labelSchema, makeOptional } from './fields';
+
+export const CHECKLIST_PHASES = ['planning', 'preflight', 'postflight'] as const;
+export type ChecklistPhase = (typeof CHECKLIST_PHASES)[number];
+
+export const MAX_CHECKLIST_NOTE_LENGTH = 1000;
+
+const checklistItemSchema = z.object({
+  /** Identifies the item across languages and edits of the flight. */
+  code: makeOptional(labelSchema),
+  /** The wording that the pilot saw. */
+  text: createTextSchema(500),
+  checked: z.boolean(),
+  note: makeOptional(createTextSchema(MAX_CHECKLIST_NOTE_LENGTH)),
+});
+export type ChecklistItem = z.output<typeof checklistItemSchema>;
+
+export const checklistRunSchema = z.object({
+  flightId: idSchema,
+  phase: z.enum(CHECKLIST_PHASES),
+  items: z.array(checklistItemSchema).max(100),
+  completedAt: makeOptional(instantSchema),
+});
