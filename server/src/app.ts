@@ -1,0 +1,61 @@
+import compression from 'compression';
+import express from 'express';
+import type { Express } from 'express';
+import helmet from 'helmet';
+import type { AppContext } from './context';
+import { createAuthentication, createAuthFeature } from './features/auth';
+import { createAccountFeature } from './features/account';
+import { createAirspaceFeature } from './features/airspace';
+import { createAssistantFeature } from './features/assistant';
+import { createBillingFeature } from './features/billing';
+import { createFilesFeature } from './features/files';
+import { createFleetFeature } from './features/fleet';
+import { createFlightsFeature } from './features/flights';
+import { createHealthFeature } from './features/health';
+import { createPermitsFeature } from './features/permits';
+import { createPlacesFeature } from './features/places';
+import { createPlansFeature } from './features/plans';
+import { createSyncFeature } from './features/sync';
+import { createTeamFeature } from './features/team';
+import { createWeatherFeature } from './features/weather';
+import type { ServerFeature } from './features/feature';
+import { createErrorHandler, rejectUnknownRoute } from './http/errors';
+import { createRequestLog } from './http/requestLog';
+import type { Job } from './jobs/scheduler';
+import type { StoreVerifiers } from './providers/stores';
+
+const MAX_JSON_BODY_SIZE = '4mb';
+
+function createFeatures(context: AppContext, storeVerifiers: StoreVerifiers): ServerFeature[] {
+  const areas = [
+    createHealthFeature(context),
+    createAuthFeature(context),
+    createAirspaceFeature(context),
+    createWeatherFeature(context),
+    createPlacesFeature(context),
+    createFlightsFeature(context),
+    createFleetFeature(context),
+    createFilesFeature(context),
+    createPermitsFeature(context),
+    createPlansFeature(context),
+    createBillingFeature(context, storeVerifiers),
+    createTeamFeature(context),
+    createAssistantFeature(context),
+  ];
+  return [createSyncFeature(context, areas), ...areas, createAccountFeature(context, areas)];
+}
+
+export function createApp(
+  context: AppContext,
+  storeVerifiers: StoreVerifiers,
+): { app: Express; jobs: Job[] } {
+  const features = createFeatures(context, storeVerifiers);
+  const app = express();
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+  app.use(createRequestLog(context.logger), helmet(), compression());
+  app.use(features.flatMap(feature => feature.publicRouter ?? []));
+  app.use(createAuthentication(context), express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(features.flatMap(feature => feature.router ?? []));
+  app.use(rejectUnknownRoute, createErrorHandler(context.logger));
+  return { app, jobs: features.flatMap(feature => feature.jobs ?? []) };
+}

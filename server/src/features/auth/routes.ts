@@ -1,0 +1,67 @@
+import { LANGUAGES, linkTokenSchema, signInProofSchema, signInRequestSchema } from '@vencejo/core';
+import { json, Router } from 'express';
+import { z } from 'zod';
+import type { AppContext } from '../../context';
+import { parseInput } from '../../http/errors';
+import { createRateLimit } from '../../http/rateLimit';
+import { renderLinkPage } from './messages';
+import { sendSignInChallenge, verifySignIn } from './service';
+import { deleteSession } from './sessions';
+
+const QUARTER_HOUR_SECONDS = 15 * 60;
+const DAY_SECONDS = 24 * 60 * 60;
+
+const linkQuerySchema = z.object({
+  token: linkTokenSchema,
+  language: z.enum(LANGUAGES).catch('es'),
+});
+
+export function createSignInRouter(context: AppContext): Router {
+  const limitEmailBurst = createRateLimit(context, {
+    name: 'sign-in-email',
+    maxCount: 5,
+    windowSeconds: QUARTER_HOUR_SECONDS,
+  });
+  const limitEmailDaily = createRateLimit(context, {
+    name: 'sign-in-email-daily',
+    maxCount: 20,
+    windowSeconds: DAY_SECONDS,
+  });
+  // Generous, because mobile carriers put many subscribers behind one IP address.
+  const limitIpAddress = createRateLimit(context, {
+    name: 'sign-in-ip',
+    maxCount: 600,
+    windowSeconds: QUARTER_HOUR_SECONDS,
+  });
+  const parseBody = json({ limit: '4kb' });
+  const router = Router();
+
+  router.post('/auth/request', parseBody, async (request, response) => {
+    const input = parseInput(signInRequestSchema, request.body);
+    await limitIpAddress(String(request.ip));
+    await limitEmailBurst(input.email);
+    await limitEmailDaily(input.email);
+    await sendSignInChallenge(context, input);
+    response.json({});
+  });
+
+  router.post('/auth/verify', parseBody, async (request, response) => {
+    const proof = parseInput(signInProofSchema, request.body);
+    await limitIpAddress(String(request.ip));
+    response.json(await verifySignIn(context, proof));
+  });
+
+  router.get('/auth/link', (request, response) => {
+    const { language, token } = parseInput(linkQuerySchema, request.query);
+    response.set('Cache-Control', 'no-store').type('html').send(renderLinkPage(language, token));
+  });
+
+  return router;
+}
+
+export function createSignOutRouter(context: AppContext): Router {
+  return Router().delete('/auth/session', async (request, response) => {
+    await deleteSession(context, request);
+    response.status(204).end();
+  });
+}

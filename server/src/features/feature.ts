@@ -1,0 +1,18 @@
+import type { Router } from 'express';
+import type { Transaction } from '../db/client';
+import type { Job } from '../jobs/scheduler';
+
+/** Removes a user's data that foreign-key cascades miss. Runs before the user's row is deleted. */
+export type UserDataDeleter = (
+  transaction: Transaction,
+  user: { id: string; email: string },
+) => Promise<void>;
+
+/** What one area contributes to the server. */
+export interface ServerFeature {
+  /** Routes that need no session. */
+  publicRouter?: Router;
+  router?: Router;
+  jobs?: Job[];
+  deleteUserData?: UserDataDeleter;
+}

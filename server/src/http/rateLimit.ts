@@ -1,0 +1,38 @@
+import { getTableName } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { AppContext } from '../context';
+import { rateLimits } from '../db/schema/auth';
+import { HttpError } from './errors';
+import { hashSecret } from './secrets';
+
+interface RateLimitOptions {
+  name: string;
+  maxCount: number;
+  windowSeconds: number;
+}
+
+/** Counts one request for `key`, and throws a 429 once the window's allowance is used. */
+export type RateLimit = (key: string) => Promise<void>;
+
+export function createRateLimit(context: AppContext, options: RateLimitOptions): RateLimit {
+  const limiter = new RateLimiterPostgres({
+    storeClient: context.db.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: options.name,
+    points: options.maxCount,
+    duration: options.windowSeconds,
+  });
+  return async key => {
+    try {
+      await limiter.consume(hashSecret(context.settings, key));
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      throw new HttpError(429, 'rate_limited', 'Too many requests', {
+        retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
+      });
+    }
+  };
+}

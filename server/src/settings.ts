@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { STARTER_GEODATA_DIRECTORY } from './paths';
+
+const originSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
+
+export const settingsSchema = z.object({
+  DATABASE_URL: z.string(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  AUTH_SECRET: z.string().min(16),
+  PUBLIC_URL: originSchema,
+  FILES_DIR: z.string(),
+
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  /** The number of reverse proxies in front of the server. */
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  GEODATA_DIR: z.string().default(STARTER_GEODATA_DIRECTORY),
+
+  AIRSPACE_URL: originSchema.optional(),
+  GEOCODER_URL: originSchema.optional(),
+
+  WEATHER_URL: originSchema.optional(),
+  WEATHER_KEY: z.string().optional(),
+  KP_URL: originSchema.optional(),
+
+  ASSISTANT_URL: originSchema.optional(),
+  ASSISTANT_KEY: z.string().optional(),
+  ASSISTANT_MODEL: z.string().optional(),
+});
+export type Settings = z.output<typeof settingsSchema>;
+
+/** Parses environment variables with `schema`. An empty variable counts as unset. */
+export function parseSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Record<string, string | undefined>,
+): z.output<Schema> {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables);
+  if (!result.success) throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

@@ -1,0 +1,117 @@
+import type { Language, PlanId } from '@vencejo/core';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import supertest from 'supertest';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../../../dev/server/database';
+import { startMailbox } from '../../../dev/server/mailbox';
+import { users } from '../../src/db/schema/users';
+import { loadUser } from '../../src/features/account/loadUser';
+import { signInVerifiedEmail } from '../../src/features/auth';
+import { createLogger } from '../../src/logger';
+import { createSmtpMailer } from '../../src/providers/mailer';
+import { createStoreVerifiers } from '../../src/providers/stores';
+import type { StoreVerifiers } from '../../src/providers/stores';
+import { startServer } from '../../src/server';
+import { parseSettings, settingsSchema } from '../../src/settings';
+
+interface TestServerOptions {
+  environment?: Record<string, string>;
+  storeVerifiers?: StoreVerifiers;
+}
+
+interface AccountOptions {
+  email?: string;
+  language?: Language;
+  plan?: PlanId;
+}
+
+/** A running clock that tests can move. */
+function createClock() {
+  let offsetMs = 0;
+  return {
+    getNow: () => new Date(Date.now() + offsetMs),
+    setTime(instant: string) {
+      offsetMs = Date.parse(instant) - Date.now();
+    },
+    advanceBy(durationMs: number) {
+      offsetMs += durationMs;
+    },
+    reset() {
+      offsetMs = 0;
+    },
+  };
+}
+
+/** Starts the real server on loopback, with a new database and mailbox. Jobs run only on request. */
+export async function startTestServer(options: TestServerOptions = {}) {
+  const databaseName = `vencejo_test_${randomUUID().replaceAll('-', '')}`;
+  await createDatabase(databaseName);
+  const mailbox = await startMailbox();
+  const filesDirectory = await mkdtemp(join(tmpdir(), 'vencejo-files-'));
+  const settings = parseSettings(settingsSchema, {
+    DATABASE_URL: getDatabaseUrl(databaseName),
+    SMTP_URL: mailbox.smtpUrl,
+    MAIL_FROM: 'Vencejo <no-reply@vencejo.test>',
+    AUTH_SECRET: randomUUID(),
+    PUBLIC_URL: 'https://api.vencejo.test',
+    FILES_DIR: filesDirectory,
+    PORT: '0',
+    ...options.environment,
+  });
+  const clock = createClock();
+  const logLines: string[] = [];
+  const server = await startServer({
+    settings,
+    logger: createLogger('info', { write: line => logLines.push(line) }),
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    storeVerifiers: options.storeVerifiers ?? createStoreVerifiers(settings),
+    getNow: clock.getNow,
+  });
+  const { context } = server;
+  const url = `http://127.0.0.1:${server.port}`;
+
+  return {
+    url,
+    context,
+    db: context.db,
+    clock,
+    mailbox,
+    logLines,
+    /** Sends requests without a session. */
+    anonymous: supertest(url),
+
+    /** Opens a session, creating the account if the address is new. */
+    async createAccount({
+      email = `${randomUUID()}@example.test`,
+      language = 'en',
+      plan,
+    }: AccountOptions = {}) {
+      const { token, user } = await context.db.transaction(transaction =>
+        signInVerifiedEmail(context, transaction, { email, language }),
+      );
+      if (plan) await context.db.update(users).set({ plan }).where(eq(users.id, user.id));
+      return {
+        token,
+        user: await loadUser(context.db, user.id),
+        api: supertest.agent(url).auth(token, { type: 'bearer' }),
+      };
+    },
+
+    async runJob(name: string) {
+      await server.jobs.find(job => job.name === name)!.run(new AbortController().signal);
+    },
+
+    async stop() {
+      await server.stop();
+      await mailbox.stop();
+      await dropDatabase(databaseName);
+      await rm(filesDirectory, { recursive: true, force: true });
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestAccount = Awaited<ReturnType<TestServer['createAccount']>>;
