@@ -1,0 +1,2 @@
+export * from './DeviceContext';
+export type * from './types';
