@@ -20,9 +20,61 @@ CREATE TABLE "sign_in_challenges" (
 	CONSTRAINT "sign_in_challenges_link_unique" UNIQUE("link_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"storage_key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "job_schedule" (
 	"name" text PRIMARY KEY NOT NULL,
 	"next_run_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applied_changes" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"result" jsonb NOT NULL,
+	CONSTRAINT "applied_changes_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "records" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"entity" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"fields" jsonb NOT NULL,
+	"referenced_ids" uuid[] NOT NULL,
+	"deleted" boolean NOT NULL,
+	"team_id" uuid,
+	"audience" text,
+	"assignee_id" uuid,
+	"revision" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "revisions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "usage_claims" (
+	"user_id" uuid NOT NULL,
+	"limit_id" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	CONSTRAINT "usage_claims_user_id_limit_id_subject_id_pk" PRIMARY KEY("user_id","limit_id","subject_id")
 );
 --> statement-breakpoint
 CREATE TABLE "teams" (
@@ -48,7 +100,21 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revisions" ADD CONSTRAINT "revisions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usage_claims" ADD CONSTRAINT "usage_claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "invites_team_index" ON "invites" USING btree ("team_id");--> statement-breakpoint
+CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
+CREATE UNIQUE INDEX "records_owner_version_index" ON "records" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "records_owner_entity_index" ON "records" USING btree ("owner_id","entity");--> statement-breakpoint
+CREATE INDEX "records_references_index" ON "records" USING gin ("referenced_ids");--> statement-breakpoint
+CREATE UNIQUE INDEX "revisions_owner_version_index" ON "revisions" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "usage_claims_month_index" ON "usage_claims" USING btree ("user_id","month","limit_id");--> statement-breakpoint
 CREATE INDEX "users_team_index" ON "users" USING btree ("team_id");

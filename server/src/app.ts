@@ -15,6 +15,7 @@ import { createHealthFeature } from './features/health';
 import { createPermitsFeature } from './features/permits';
 import { createPlacesFeature } from './features/places';
 import { createPlansFeature } from './features/plans';
+import { createProfileFeature } from './features/profile';
 import { createSyncFeature } from './features/sync';
 import { createTeamFeature } from './features/team';
 import { createWeatherFeature } from './features/weather';
@@ -33,8 +34,9 @@ function createFeatures(context: AppContext, storeVerifiers: StoreVerifiers): Se
     createAirspaceFeature(context),
     createWeatherFeature(context),
     createPlacesFeature(context),
-    createFlightsFeature(context),
-    createFleetFeature(context),
+    createProfileFeature(),
+    createFlightsFeature(),
+    createFleetFeature(),
     createFilesFeature(context),
     createPermitsFeature(context),
     createPlansFeature(context),
@@ -42,7 +44,13 @@ function createFeatures(context: AppContext, storeVerifiers: StoreVerifiers): Se
     createTeamFeature(context),
     createAssistantFeature(context),
   ];
-  return [createSyncFeature(context, areas), ...areas, createAccountFeature(context, areas)];
+  const recordHandlers = areas.flatMap(area => area.recordHandlers ?? []);
+  const userDataDeleters = areas.flatMap(area => area.deleteUserData ?? []);
+  return [
+    createSyncFeature(context, recordHandlers),
+    ...areas,
+    createAccountFeature(context, userDataDeleters),
+  ];
 }
 
 export function createApp(

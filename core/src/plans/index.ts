@@ -1,1 +1,2 @@
 export * from './planLimits';
+export * from './usage';

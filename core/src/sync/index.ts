@@ -1,1 +1,3 @@
-export {};
+export * from './merge';
+export * from './protocol';
+export * from './references';

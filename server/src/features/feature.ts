@@ -1,6 +1,7 @@
 import type { Router } from 'express';
 import type { Transaction } from '../db/client';
 import type { Job } from '../jobs/scheduler';
+import type { RecordHandlers } from './sync/recordHandler';
 
 /** Removes a user's data that foreign-key cascades miss. Runs before the user's row is deleted. */
 export type UserDataDeleter = (
@@ -14,5 +15,6 @@ export interface ServerFeature {
   publicRouter?: Router;
   router?: Router;
   jobs?: Job[];
+  recordHandlers?: RecordHandlers;
   deleteUserData?: UserDataDeleter;
 }

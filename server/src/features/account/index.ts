@@ -1,9 +1,9 @@
 import type { AppContext } from '../../context';
-import type { ServerFeature } from '../feature';
+import type { ServerFeature, UserDataDeleter } from '../feature';
 
 export function createAccountFeature(
   _context: AppContext,
-  _features: ServerFeature[],
+  _deleters: UserDataDeleter[],
 ): ServerFeature {
   return {};
 }

@@ -1,7 +1,12 @@
-import { MS_PER_MINUTE, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from '@vencejo/core';
+import {
+  MS_PER_MINUTE,
+  profileSchema,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MIN,
+} from '@vencejo/core';
 import type { Language, Session, SignInProof, SignInRequest } from '@vencejo/core';
 import { and, eq, gt, lt } from 'drizzle-orm';
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context';
 import type { Queryable, Transaction } from '../../db/client';
 import { signInChallenges } from '../../db/schema/auth';
@@ -9,6 +14,7 @@ import { users } from '../../db/schema/users';
 import { HttpError } from '../../http/errors';
 import { createToken, hashSecret } from '../../http/secrets';
 import { loadUser } from '../account/loadUser';
+import { writeRecord } from '../sync/recordRepository';
 import { composeSignInMail } from './messages';
 import { createSession } from './sessions';
 
@@ -84,18 +90,27 @@ async function consumeChallenge(
   return challenge;
 }
 
-/** Opens a session for a verified address, creating its account on first use. */
+/** Opens a session for a verified address, creating its account and profile on first use. */
 export async function signInVerifiedEmail(
   context: AppContext,
   transaction: Transaction,
   { email, language }: Pick<Challenge, 'email' | 'language'>,
 ): Promise<Session> {
+  const now = context.getNow();
+  const newUserId = randomUUID();
   const [user] = await transaction
     .insert(users)
-    .values({ email, language, createdAt: context.getNow() })
+    .values({ id: newUserId, email, language, createdAt: now })
     .onConflictDoUpdate({ target: users.email, set: { email } })
     .returning({ id: users.id });
   if (!user) throw new Error('The upsert into users returned no row');
+  if (user.id === newUserId) {
+    const fields = profileSchema.parse({ language });
+    await writeRecord(
+      { transaction, now },
+      { id: user.id, entity: 'profile', ownerId: user.id, fields },
+    );
+  }
   return {
     token: await createSession(context, transaction, user.id),
     user: await loadUser(transaction, user.id),

@@ -1,6 +1,6 @@
-import type { AppContext } from '../../context';
 import type { ServerFeature } from '../feature';
+import { flightHandler } from './flightHandler';
 
-export function createFlightsFeature(_context: AppContext): ServerFeature {
-  return {};
+export function createFlightsFeature(): ServerFeature {
+  return { recordHandlers: { flight: flightHandler } };
 }

@@ -1,6 +1,47 @@
+import {
+  PLAN_LIMIT_CODE,
+  pullRequestSchema,
+  pushRequestSchema,
+  revisionListSchema,
+} from '@vencejo/core';
+import { Router } from 'express';
 import type { AppContext } from '../../context';
+import { getCallerId } from '../../http/caller';
+import { parseInput } from '../../http/errors';
 import type { ServerFeature } from '../feature';
+import { pullRecords } from './pull';
+import { pushChanges } from './push';
+import type { RecordHandlers } from './recordHandler';
+import { findMissingRevisions } from './revisions';
 
-export function createSyncFeature(_context: AppContext, _features: ServerFeature[]): ServerFeature {
-  return {};
+export function createSyncFeature(
+  context: AppContext,
+  areaHandlers: RecordHandlers[],
+): ServerFeature {
+  const router = Router();
+
+  router.get('/sync', async (request, response) => {
+    const query = parseInput(pullRequestSchema, request.query);
+    response
+      .set('Cache-Control', 'no-store')
+      .json(await pullRecords(context, getCallerId(response), query));
+  });
+
+  router.post('/sync', async (request, response) => {
+    const body = await pushChanges(
+      context,
+      areaHandlers,
+      getCallerId(response),
+      parseInput(pushRequestSchema, request.body),
+    );
+    const hasHitLimit = body.results.some(result => result.code === PLAN_LIMIT_CODE);
+    response.status(hasHitLimit ? 402 : 200).json(body);
+  });
+
+  router.post('/sync/missing-revisions', async (request, response) => {
+    const { revisions } = parseInput(revisionListSchema, request.body);
+    response.json({ revisions: await findMissingRevisions(context.db, revisions) });
+  });
+
+  return { router };
 }

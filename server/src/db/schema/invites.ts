@@ -1,0 +1,20 @@
+import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { teams } from './users';
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    /** A pending invite past `expiresAt` is reported as expired. */
+    status: text().$type<'pending' | 'accepted' | 'revoked'>().notNull(),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [
+    index('invites_team_index').on(table.teamId),
+    index('invites_email_index').on(table.email),
+  ],
+);
