@@ -7,16 +7,16 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 interface ApiClientOptions {
   baseUrl: string;
-  getToken(): string | null;
-  /** Called when the server rejects the current token. */
-  onUnauthenticated(): void;
+  token?: string;
+  /** Called when the server rejects the token. */
+  onUnauthenticated?(): void;
 }
 
 export interface ApiClient {
   baseUrl: string;
-  /** Adds the bearer header and rejects with `ApiError`. */
+  authHeaders: Record<string, string>;
+  /** Sends the bearer header and rejects with `ApiError`. */
   http: AxiosInstance;
-  getAuthHeaders(): Record<string, string>;
   /** Sends a request and validates the response body with `schema`. */
   requestJson<Schema extends z.ZodType>(
     schema: Schema,
@@ -26,35 +26,26 @@ export interface ApiClient {
 
 export function createApiClient({
   baseUrl,
-  getToken,
+  token,
   onUnauthenticated,
 }: ApiClientOptions): ApiClient {
-  const http = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
-
-  function getAuthHeaders(): Record<string, string> {
-    const token = getToken();
-    return token ? { Authorization: `Bearer ${token}` } : {};
-  }
-
-  http.interceptors.request.use(config => {
-    config.headers.set(getAuthHeaders());
-    return config;
+  const authHeaders: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: authHeaders,
   });
 
   http.interceptors.response.use(undefined, (error: unknown) => {
     const apiError = toApiError(error);
-    // A late 401 for a replaced token must not end the new session.
-    const usedCurrentToken =
-      axios.isAxiosError(error) &&
-      error.config?.headers.Authorization === getAuthHeaders().Authorization;
-    if (apiError.status === 401 && usedCurrentToken) onUnauthenticated();
+    if (apiError.status === 401) onUnauthenticated?.();
     throw apiError;
   });
 
   return {
     baseUrl,
+    authHeaders,
     http,
-    getAuthHeaders,
     async requestJson(schema, config) {
       const response = await http.request<unknown>(config);
       const body = schema.safeParse(response.data);

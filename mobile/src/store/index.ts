@@ -1,0 +1,3 @@
+export * from './accountStorage';
+export * from './hooks';
+export type { RecordPatch, RecordStore } from './RecordStore';
