@@ -137,7 +137,7 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { paths: BARREL_PACKAGES }] },
   },
   {
-    files: ['mobile/*.js', 'mobile/test/**'],
+    files: ['mobile/*.cjs', 'mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

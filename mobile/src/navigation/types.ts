@@ -14,7 +14,7 @@ export type TabParams = {
 };
 
 export type RootStackParams = {
-  SignIn: { token?: string } | undefined;
+  SignIn: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 

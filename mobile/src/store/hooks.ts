@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useActiveAccount } from '../session/contexts';
-import type { RecordStore } from './RecordStore';
+import type { RecordPatch, RecordStore } from './RecordStore';
 
 /** For writes, and for reads that need no re-render. */
 export function useRecordStore(): RecordStore {
@@ -38,4 +38,14 @@ export function useProfile(): Profile {
   const user = useUser();
   const profile = useRecord('profile', user.id);
   return useMemo(() => profile ?? { ...profileSchema.parse(user), id: user.id }, [profile, user]);
+}
+
+export function useSaveProfile(): (patch: RecordPatch<'profile'>) => Promise<void> {
+  const { store, sync } = useActiveAccount();
+  return async patch => {
+    const isAvailable =
+      store.getRecord('profile', store.userId) !== undefined || (await sync.syncNow());
+    if (!isAvailable) throw sync.status.getState().error;
+    await store.updateRecord('profile', store.userId, patch);
+  };
 }

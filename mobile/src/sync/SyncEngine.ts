@@ -49,6 +49,10 @@ export class SyncEngine {
     return this.mutex.runExclusive(task);
   }
 
+  hasSendableChanges(): boolean {
+    return listSendableChanges(this.scope.store.state.getState().unsyncedEntries).length > 0;
+  }
+
   stop(): Promise<void> {
     this.controller.abort();
     return this.mutex.waitForUnlock();
@@ -59,8 +63,7 @@ export class SyncEngine {
     try {
       for (let round = 0; round < MAX_ROUND_COUNT; round++) {
         await this.runRound();
-        if (listSendableChanges(this.scope.store.state.getState().unsyncedEntries).length === 0)
-          break;
+        if (!this.hasSendableChanges()) break;
       }
       this.status.setState({ isSyncing: false, lastSyncedAtMs: Date.now(), error: null });
       return true;

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { Icon } from './Icon';
+import type { Option } from './option';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress(): unknown;
+  selected?: boolean;
+  icon?: LucideIcon;
+  role?: 'button' | 'radio' | 'checkbox';
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  role = 'button',
+}: ChipProps): ReactNode {
+  const color = selected ? 'textInverse' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" justify="center" style={[styles.pill, selected && styles.selected]}>
+        {icon && <Icon icon={icon} size={16} color={color} />}
+        <Text variant="bodyStrong" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export interface ChipGroupProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): unknown;
+  hideLabel?: boolean;
+}
+
+/** A single choice among a few short options. */
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  hideLabel,
+}: ChipGroupProps<Value>): ReactNode {
+  return (
+    <Stack role="radiogroup" aria-label={label}>
+      {!hideLabel && (
+        <Text variant="captionStrong" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <Row wrap style={styles.group}>
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  pill: {
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  group: { rowGap: 0 },
+});

@@ -1,0 +1,88 @@
+import { useEffect, useId } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { answerConfirmation, useConfirmationStore } from '../../feedback/confirmation';
+import type { Confirmation } from '../../feedback/confirmation';
+import { colors, radii, spacing } from '../../theme';
+import { TONE_ICONS } from './Banner';
+import { Button } from './Button';
+import { IconCircle } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  icon,
+  isDestructive,
+}: Confirmation): ReactNode {
+  const { t } = useTranslation();
+  const tone = isDestructive ? 'danger' : 'accent';
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Modal
+      visible
+      onDismiss={() => answerConfirmation(false)}
+      overlayAccessibilityLabel={t('common.close')}
+      contentContainerStyle={styles.dialog}
+    >
+      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <Stack gap="sm" align="center">
+          <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} />
+          <Text variant="heading" role="heading" align="center">
+            {title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        </Stack>
+        <Stack gap="sm">
+          <Button
+            compact
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => answerConfirmation(true)}
+          />
+          <Button
+            compact
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => answerConfirmation(false)}
+          />
+        </Stack>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+/** Shows the dialogs that `requestConfirmation` queues. Each native window mounts one. */
+export function DialogHost(): ReactNode {
+  const hostId = useId();
+  const confirmation = useConfirmationStore(({ hostIds, queue }) =>
+    hostIds.at(-1) === hostId ? queue[0] : undefined,
+  );
+  useEffect(() => {
+    useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      useConfirmationStore.setState(({ hostIds }) => ({
+        hostIds: hostIds.filter(id => id !== hostId),
+      }));
+  }, [hostId]);
+  return confirmation ? <ConfirmationDialog {...confirmation} /> : null;
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: 320,
+    maxWidth: '90%',
+    maxHeight: '90%',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { padding: spacing.xl, gap: spacing.xl },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { FlexStyle, ViewProps } from 'react-native';
+import { spacing } from '../../theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof spacing;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  /** Takes the parent's remaining space. */
+  fill?: boolean;
+}
+
+export function Stack({ gap, align, justify, fill, style, ...props }: StackProps): ReactNode {
+  const layout = {
+    gap: gap && spacing[gap],
+    alignItems: align,
+    justifyContent: justify,
+    flex: fill ? 1 : undefined,
+  };
+  return <View {...props} style={[layout, style]} />;
+}
+
+export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
+  return (
+    <Stack
+      gap="sm"
+      align="center"
+      {...props}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}

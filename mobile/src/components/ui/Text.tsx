@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
+import { colors, tones, typography } from '../../theme';
+import type { ColorName, TextVariant, Tone } from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Overrides `color` with the tone's foreground. */
+  tone?: Tone;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  tone,
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const textColor = tone ? tones[tone].foreground : colors[color];
+  return (
+    <NativeText
+      {...props}
+      style={[typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import type { ToastConfig } from 'react-native-toast-message';
+import { colors, floatingShadow, radii, sizes, spacing } from '../../theme';
+import type { Tone } from '../../theme';
+import { TONE_ICONS } from './Banner';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+function createToastRenderer(tone: Tone): ToastConfig[string] {
+  return ({ text1, isVisible }) =>
+    isVisible && (
+      <Row role="status" style={styles.toast}>
+        <Icon icon={TONE_ICONS[tone]} tone={tone} />
+        <Text variant="bodyStrong">{text1}</Text>
+      </Row>
+    );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: createToastRenderer('success'),
+  error: createToastRenderer('danger'),
+  info: createToastRenderer('accent'),
+};
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      swipeable={false}
+      topOffset={useSafeAreaInsets().top + sizes.header + spacing.sm}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+    ...floatingShadow,
+  },
+});

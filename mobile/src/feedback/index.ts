@@ -1,0 +1,2 @@
+export { requestConfirmation } from './confirmation';
+export * from './toast';

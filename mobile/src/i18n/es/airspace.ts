@@ -1,0 +1,3 @@
+import type { airspace as english } from '../en/airspace';
+
+export const airspace: typeof english = {};

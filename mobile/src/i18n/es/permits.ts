@@ -1,0 +1,3 @@
+import type { permits as english } from '../en/permits';
+
+export const permits: typeof english = {};
