@@ -11,9 +11,9 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runMaintenanceQuery(text: string): Promise<void> {
+async function runQuery(text: string, databaseUrl = getDatabaseUrl('postgres')): Promise<void> {
   const client = new pg.Client({
-    connectionString: getDatabaseUrl('postgres'),
+    connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
   });
   await client.connect();
@@ -25,11 +25,23 @@ async function runMaintenanceQuery(text: string): Promise<void> {
 }
 
 export function createDatabase(databaseName: string): Promise<void> {
-  return runMaintenanceQuery(`create database ${pg.escapeIdentifier(databaseName)}`);
+  return runQuery(`create database ${pg.escapeIdentifier(databaseName)}`);
 }
 
 export function dropDatabase(databaseName: string): Promise<void> {
-  return runMaintenanceQuery(
-    `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`,
-  );
+  return runQuery(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+}
+
+const DUPLICATE_DATABASE = '42P04';
+
+/** Returns the URL of a reachable database: `DATABASE_URL`, or else a local `vencejo_dev`. */
+export async function prepareDevDatabase(): Promise<string> {
+  const databaseUrl = process.env.DATABASE_URL || getDatabaseUrl('vencejo_dev');
+  if (!process.env.DATABASE_URL) {
+    await createDatabase('vencejo_dev').catch((error: pg.DatabaseError) => {
+      if (error.code !== DUPLICATE_DATABASE) throw error;
+    });
+  }
+  await runQuery('select 1', databaseUrl);
+  return databaseUrl;
 }

@@ -80,6 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     clock,
     mailbox,
     logLines,
+    jobNames: server.jobs.map(job => job.name),
     /** Sends requests without a session. */
     anonymous: supertest(url),
 

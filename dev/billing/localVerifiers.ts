@@ -1,0 +1,5 @@
+import type { StoreVerifiers } from '../../server/src/providers/stores';
+
+export function createLocalVerifiers(): StoreVerifiers {
+  return {};
+}

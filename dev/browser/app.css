@@ -1,0 +1,31 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../mobile/src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../mobile/src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../mobile/src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../mobile/src/assets/fonts/Inter-Bold.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#app {
+  display: flex;
+  height: 100%;
+}
+input,
+textarea {
+  outline: none;
+}

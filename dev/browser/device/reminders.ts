@@ -1,0 +1,34 @@
+import type {
+  NotificationPermission,
+  ReminderNotification,
+  Reminders,
+} from '../../../mobile/src/device';
+import { getDeviceState, updateDeviceState } from '../deviceState';
+
+async function getPermission(): Promise<NotificationPermission> {
+  return getDeviceState().isNotificationDenied ? 'denied' : 'granted';
+}
+
+/** A notification whose time has passed counts as displayed. */
+function isPending(notification: ReminderNotification): boolean {
+  return notification.fireAtMs > Date.now();
+}
+
+function listWithoutPending(ids: string[]): ReminderNotification[] {
+  return getDeviceState().notifications.filter(
+    notification => !(isPending(notification) && ids.includes(notification.id)),
+  );
+}
+
+export const reminders: Reminders = {
+  getPermission,
+  requestPermission: getPermission,
+  getPendingIds: async () =>
+    getDeviceState()
+      .notifications.filter(isPending)
+      .map(notification => notification.id),
+  scheduleNotification: async notification =>
+    updateDeviceState({ notifications: [...listWithoutPending([notification.id]), notification] }),
+  cancelNotifications: async ids => updateDeviceState({ notifications: listWithoutPending(ids) }),
+  cancelAllNotifications: async () => updateDeviceState({ notifications: [] }),
+};

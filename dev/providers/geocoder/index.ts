@@ -1,0 +1,5 @@
+import { Router } from 'express';
+
+export function createGeocoderStandIn(): { router: Router } {
+  return { router: Router() };
+}

@@ -1,0 +1,3 @@
+import type { AppContext } from '../../server/src/context';
+
+export async function seedDatabase(_context: AppContext, _apiUrl: string): Promise<void> {}
