@@ -1,1 +1,1 @@
-export const flights = {};
+export const flights = { defaultTitle: 'New flight' };

@@ -1,1 +1,1 @@
-export const home = {};
+export const home = { newFlight: 'New flight' };

@@ -1,3 +1,3 @@
 import type { flights as english } from '../en/flights';
 
-export const flights: typeof english = {};
+export const flights: typeof english = { defaultTitle: 'Vuelo nuevo' };

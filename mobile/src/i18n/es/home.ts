@@ -1,3 +1,3 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = { newFlight: 'Nuevo vuelo' };

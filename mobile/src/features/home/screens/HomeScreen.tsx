@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
-import { Header, Screen } from '../../../components/common';
+import { useTranslation } from 'react-i18next';
+import { Logo, Screen, TabHeader } from '../../../components/common';
+import { Button } from '../../../components/ui';
+import { useRootNavigation } from '../../../hooks';
 
 export function HomeScreen(): ReactNode {
-  return <Screen header={<Header title="Home" />} />;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  return (
+    <Screen header={<TabHeader title={<Logo />} />}>
+      <Button label={t('home.newFlight')} onPress={() => navigation.navigate('Planner')} />
+    </Screen>
+  );
 }
