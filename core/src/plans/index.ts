@@ -1,2 +1,4 @@
+export * from './allowance';
 export * from './planLimits';
+export * from './requests';
 export * from './usage';

@@ -1,4 +1,4 @@
-import type { Language, LonLat, PlanId } from '@vencejo/core';
+import type { Language, LonLat, PaidPlanId, StoreReceipt } from '@vencejo/core';
 import type { ComponentType, Ref } from 'react';
 
 export type Unsubscribe = () => void;
@@ -145,14 +145,6 @@ export interface PdfViewerProps {
   onError(): void;
 }
 
-export type PaidPlanId = Exclude<PlanId, 'free'>;
-
-export interface StoreReceipt {
-  store: 'apple' | 'google';
-  /** An App Store signed transaction or a Google Play purchase token. */
-  receipt: string;
-}
-
 export type PurchaseResult =
   { status: 'purchased'; receipt: StoreReceipt } | { status: 'cancelled' | 'pending' | 'failed' };
 
@@ -160,6 +152,7 @@ export interface Billing {
   getPlans(): Promise<{ planId: PaidPlanId; monthlyPrice: number; currency: string }[]>;
   /** The store embeds `userId` in the receipt, which binds the purchase to that account. */
   purchase(planId: PaidPlanId, userId: string): Promise<PurchaseResult>;
+  /** Lists the store account's current purchases. It must not prompt: it also runs unattended. */
   restore(): Promise<StoreReceipt[]>;
 }
 

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ChecklistPhase, FileRef, LimitId } from '@vencejo/core';
+import type { ChecklistPhase, FileRef, LimitId, ReportKind } from '@vencejo/core';
 
 export type TabParams = {
   Home: undefined;
@@ -37,16 +37,14 @@ export type RootStackParams = {
   PermitWizard: { flightId?: string } | undefined;
   Incidents: undefined;
   IncidentForm: { incidentId?: string; flightId?: string } | undefined;
-  Reports:
-    | { kind?: 'flight' | 'logbook' | 'pilot' | 'equipment'; flightId?: string; droneId?: string }
-    | undefined;
+  Reports: { kind?: ReportKind; flightId?: string; droneId?: string } | undefined;
 
   FlightApproval: { flightId: string };
   TaskForm: undefined;
   Assistant: { flightId?: string } | undefined;
 
-  /** `reason` is the limit that led here. */
-  Plans: { reason?: LimitId } | undefined;
+  /** `reason` is the limit that led here; `amount` is how much more of it is needed. */
+  Plans: { reason?: LimitId; amount?: number } | undefined;
   SyncStatus: undefined;
   Settings: undefined;
   Profile: undefined;

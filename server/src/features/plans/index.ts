@@ -1,6 +1,25 @@
+import { reportClaimSchema } from '@vencejo/core';
+import { Router } from 'express';
 import type { AppContext } from '../../context';
+import { getCallerId } from '../../http/caller';
+import { parseInput } from '../../http/errors';
+import { loadAccount } from '../account/loadAccount';
+import { lockAccount } from '../account/lockAccount';
 import type { ServerFeature } from '../feature';
+import { claimMonthlyUsage } from './limits';
 
-export function createPlansFeature(_context: AppContext): ServerFeature {
-  return {};
+export function createPlansFeature(context: AppContext): ServerFeature {
+  const router = Router();
+
+  router.post('/reports', async (request, response) => {
+    const { id } = parseInput(reportClaimSchema, request.body);
+    const userId = getCallerId(response);
+    await context.db.transaction(async transaction => {
+      const user = await lockAccount(transaction, userId);
+      await claimMonthlyUsage({ transaction, user, now: context.getNow() }, 'reports', id);
+    });
+    response.json(await loadAccount(context, userId));
+  });
+
+  return { router };
 }

@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
-import { Header, Screen } from '../../../components/common';
+import { useRootNavigation } from '../../../hooks';
+import { useProfile, useUser } from '../../../store';
+import { MoreView } from './MoreScreen.view';
 
 export function MoreScreen(): ReactNode {
-  return <Screen header={<Header title="More" />} />;
+  const navigation = useRootNavigation();
+  const { email, plan } = useUser();
+  const { name, operatorRegNo } = useProfile();
+  return (
+    <MoreView
+      pilot={{ name, email, operatorRegNo, plan }}
+      onOpen={route => navigation.navigate(route)}
+    />
+  );
 }
