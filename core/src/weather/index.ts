@@ -1,1 +1,13 @@
-export {};
+export * from './betterTimes';
+export * from './forecast';
+export * from './freshness';
+export { buildKpReport, findKpSlot, getKpLevel, KP_SLOT_MS } from './kp';
+export * from './limits';
+export * from './schema';
+export * from './sky';
+export * from './snapshot';
+export { getDaySpan, getSpanBounds } from './span';
+export type { WeatherFlight, WeatherSpan } from './span';
+export { isDaylightSpan, isNightFlight } from './sun';
+export * from './warnings';
+export { getStrongestWindMs, GROUND_WIND_HEIGHT_M } from './wind';
