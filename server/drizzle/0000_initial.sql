@@ -20,12 +20,20 @@ CREATE TABLE "sign_in_challenges" (
 	CONSTRAINT "sign_in_challenges_link_unique" UNIQUE("link_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "file_links" (
+	"storage_key" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	CONSTRAINT "file_links_storage_key_record_id_pk" PRIMARY KEY("storage_key","record_id")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"storage_key" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"sha256" text NOT NULL,
 	"mime" text NOT NULL,
 	"size_bytes" integer NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"uploaded_at" timestamp with time zone NOT NULL,
+	"released_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -100,6 +108,7 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_links" ADD CONSTRAINT "file_links_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -109,7 +118,8 @@ ALTER TABLE "usage_claims" ADD CONSTRAINT "usage_claims_user_id_users_id_fk" FOR
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "files_owner_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "file_links_record_index" ON "file_links" USING btree ("record_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "files_owner_content_index" ON "files" USING btree ("owner_id","sha256");--> statement-breakpoint
 CREATE INDEX "invites_team_index" ON "invites" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_owner_version_index" ON "records" USING btree ("owner_id","version");--> statement-breakpoint

@@ -1,1 +1,5 @@
-export {};
+export * from './classRules';
+export * from './credentialExpiry';
+export * from './droneIdentity';
+export * from './maintenanceDue';
+export * from './requirements';

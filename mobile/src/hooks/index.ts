@@ -6,3 +6,4 @@ export * from './useIsOnline';
 export * from './useNow';
 export * from './useOpenUrl';
 export * from './useRootNavigation';
+export * from './useToday';

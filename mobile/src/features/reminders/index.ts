@@ -1,1 +1,3 @@
-export function useReminderScheduling(): void {}
+export * from './components/NotificationsDeniedBanner';
+export * from './hooks/useNotificationPermission';
+export * from './hooks/useReminderScheduling';

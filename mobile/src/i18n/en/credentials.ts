@@ -1,1 +1,35 @@
-export const credentials = {};
+export const credentials = {
+  title: 'Pilot credentials',
+  expiringTitle: 'Expiring licences',
+  add: 'Add licence',
+  editTitle: 'Licence',
+  empty: {
+    title: 'No licences yet',
+    hint: 'Keep your certificates here to show them with no signal and to be reminded before they expire.',
+  },
+  type: 'Type',
+  types: { 'A1/A3': 'A1/A3', A2: 'A2', STS: 'STS', radio: 'Radio', other: 'Other' },
+  names: {
+    'A1/A3': 'A1/A3 certificate',
+    A2: 'A2 certificate',
+    STS: 'STS certificate',
+    radio: 'Radio operator certificate',
+    other: 'Licence',
+  },
+  number: 'Number',
+  issuer: 'Issuer',
+  issuedOn: 'Issue date',
+  expiresOn: 'Expiry date',
+  expiresOnHint: 'Optional. Reminders arrive 7 days and 1 day before.',
+  expiry: {
+    never: 'No expiry date',
+    validUntil: 'Valid until {{date}}',
+    today: 'Expires today',
+    inDays_one: 'Expires tomorrow',
+    inDays_other: 'Expires in {{count}} days',
+    expired: 'Expired on {{date}}',
+  },
+  delete: 'Delete licence',
+  deleteTitle: 'Delete this licence?',
+  deleteMessage: 'Its attachments and reminders are deleted too. This cannot be undone.',
+};

@@ -1,0 +1,2 @@
+export * from './components/DueMaintenanceSection';
+export * from './hooks/useDroneFlownMinutes';
