@@ -1,1 +1,2 @@
-export {};
+export * from './coordinates';
+export * from './place';
