@@ -1,8 +1,8 @@
 import { area as computeTurfArea } from '@turf/area';
 import { centroid } from '@turf/centroid';
-import { kinks } from '@turf/kinks';
 import { MAX_RADIUS_M, MAX_VERTEX_COUNT, MIN_RADIUS_M } from '../records/area';
 import type { FlightArea, LonLat, PolygonArea } from '../records/area';
+import { hasSelfIntersection } from './selfIntersection';
 
 export const MAX_POLYGON_AREA_M2 = 10_000_000;
 const MIN_POLYGON_AREA_M2 = 1;
@@ -34,7 +34,7 @@ function findPolygonError(polygon: PolygonArea): AreaError | null {
   if (rings.some(ring => ring.length < 4)) return 'tooFewVertices';
   if (rings.flat().length - rings.length > MAX_VERTEX_COUNT) return 'tooManyVertices';
   if (!rings.every(isRingClosed)) return 'ringNotClosed';
-  if (kinks(polygon).features.length > 0) return 'selfIntersecting';
+  if (hasSelfIntersection(rings)) return 'selfIntersecting';
   const areaM2 = computeAreaM2(polygon);
   if (areaM2 < MIN_POLYGON_AREA_M2) return 'zeroArea';
   return areaM2 < MAX_POLYGON_AREA_M2 ? null : 'areaTooLarge';
