@@ -1,4 +1,5 @@
 export * from './airspace';
+export * from './areaImport';
 export * from './assistant';
 export * from './briefing';
 export * from './checklists';
