@@ -14,11 +14,13 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
+  'react-native-blob-util',
   'react-native-get-random-values',
   'react-native-html-to-pdf',
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-pdf',
+  'react-native-permissions',
   'react-native-share',
   'react-native-webview',
 ].map(name => ({ name, message: 'Import native-only packages in device/native/ only.' }));
@@ -38,7 +40,13 @@ const IMPORT_BOUNDARIES = [
   },
   { target: './server/src', from: ['./mobile', './dev', './test', './bench', './server/test'] },
   {
-    target: ['./mobile/src', './mobile/map', './mobile/App.tsx', './mobile/index.js'],
+    target: [
+      './mobile/src',
+      './mobile/map',
+      './mobile/App.tsx',
+      './mobile/registerApp.tsx',
+      './mobile/index.js',
+    ],
     from: ['./server', './dev', './test', './bench', './mobile/test'],
   },
   {
@@ -92,7 +100,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['core/src/**', 'mobile/src/**', 'mobile/App.tsx'],
+    files: ['core/src/**', 'mobile/src/**', 'mobile/*.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -137,7 +145,7 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { paths: BARREL_PACKAGES }] },
   },
   {
-    files: ['mobile/*.cjs', 'mobile/test/**'],
+    files: ['**/*.cjs', 'mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
