@@ -28,6 +28,24 @@ export const settingsSchema = z.object({
   ASSISTANT_URL: originSchema.optional(),
   ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_MODEL: z.string().optional(),
+
+  APP_STORE_URL: originSchema.optional(),
+  APP_STORE_SANDBOX_URL: originSchema.optional(),
+  APP_STORE_ISSUER_ID: z.string().optional(),
+  APP_STORE_KEY_ID: z.string().optional(),
+  /** The In-App Purchase key (`.p8`) from App Store Connect. */
+  APP_STORE_KEY_FILE: z.string().optional(),
+
+  GOOGLE_PLAY_URL: originSchema.optional(),
+  GOOGLE_OAUTH_URL: originSchema.optional(),
+  /** The JSON key of a service account with access to the Play Console. */
+  GOOGLE_PLAY_KEY_FILE: z.string().optional(),
+
+  /** The accounts for which sandbox purchases, which cost nothing, grant a plan. */
+  STORE_TESTER_EMAILS: z
+    .string()
+    .transform(list => list.toLowerCase().split(/[\s,]+/))
+    .default([]),
 });
 export type Settings = z.output<typeof settingsSchema>;
 

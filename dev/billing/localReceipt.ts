@@ -1,0 +1,12 @@
+import { PAID_PLAN_IDS } from '@vencejo/core';
+import type { PaidPlanId, StoreReceipt } from '@vencejo/core';
+
+export function createLocalReceipt(plan: PaidPlanId, userId: string): StoreReceipt {
+  return { store: 'google', receipt: `local:${plan}:${userId}` };
+}
+
+export function parseLocalReceipt(receipt: string): { plan: PaidPlanId; userId: string } | null {
+  const [prefix, planId, userId] = receipt.split(':');
+  const plan = PAID_PLAN_IDS.find(candidate => candidate === planId);
+  return prefix === 'local' && plan && userId ? { plan, userId } : null;
+}
