@@ -48,12 +48,3 @@ export function isHigherPlan(plan: PlanId, otherPlan: PlanId): boolean {
 export function listUpgradePlans(plan: PlanId): PaidPlanId[] {
   return PAID_PLAN_IDS.filter(candidate => isHigherPlan(candidate, plan));
 }
-
-/** The upgrades from `plan` that raise `limit` far enough for `total`, cheapest first. */
-export function listPlansLiftingLimit(plan: PlanId, limit: LimitId, total: number): PaidPlanId[] {
-  return listUpgradePlans(plan).filter(
-    candidate =>
-      PLAN_LIMITS[candidate][limit] !== PLAN_LIMITS[plan][limit] &&
-      isWithinLimit(candidate, limit, total),
-  );
-}

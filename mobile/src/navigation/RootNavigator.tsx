@@ -7,6 +7,7 @@ import { FailureScreen, Logo } from '../components/common';
 import { Stack } from '../components/ui';
 import { AirspaceProvider } from '../features/airspace';
 import { AttachmentsProvider } from '../features/attachments';
+import { usePlanActivation } from '../features/plans';
 import { useReminderScheduling } from '../features/reminders';
 import { i18n } from '../i18n';
 import { ActiveAccountContext, useSessionManager, useSessionState } from '../session';
@@ -22,6 +23,7 @@ function AccountNavigator(): ReactNode {
   const { language } = useProfile();
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   useReminderScheduling();
+  usePlanActivation();
   useDeepLinks(navigation);
   return (
     <NavigationContainer ref={navigation}>

@@ -1,4 +1,6 @@
 export { LimitNotice } from './components/LimitNotice';
 export { useAllowance } from './hooks/useAllowance';
 export { useLimitGate } from './hooks/useLimitGate';
+export { usePlanActivation } from './hooks/usePlanActivation';
 export { useReportClaim } from './hooks/useReportClaim';
+export { listQueuedUploads } from './localUsage';

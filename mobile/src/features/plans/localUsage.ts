@@ -1,5 +1,5 @@
 import { isCountedStatus, isWithinLimit, rollOverUsage } from '@vencejo/core';
-import type { LimitId, PlanId, Usage } from '@vencejo/core';
+import type { FileRef, LimitId, PlanId, Usage } from '@vencejo/core';
 import { getLocalFields, getServerFields } from '../../store/entry';
 import type { RecordEntry } from '../../store/entry';
 import type { RecordStore } from '../../store/RecordStore';
@@ -18,12 +18,11 @@ function countActiveDroneDelta(entries: RecordEntry[]): number {
   return localCount - serverCount;
 }
 
-function sumQueuedUploadBytes(store: RecordStore): number {
+export function listQueuedUploads(store: RecordStore): FileRef[] {
   return [...store.listRecords('credential'), ...store.listRecords('incident')]
     .filter(record => store.isOwnRecord(record.id))
     .flatMap(record => record.attachments)
-    .filter(attachment => attachment.storageKey === null)
-    .reduce((totalBytes, attachment) => totalBytes + attachment.sizeBytes, 0);
+    .filter(attachment => attachment.storageKey === null);
 }
 
 /** The usage that the server last reported, as of `nowMs`, plus the work queued on this phone. */
@@ -36,7 +35,7 @@ export function computeLocalUsage(store: RecordStore, nowMs: number): Usage['use
     ...used,
     drones: Math.max(0, used.drones + countActiveDroneDelta(droneEntries)),
     flights: used.flights + flightEntries.filter(hasQueuedSubmission).length,
-    storage: used.storage + sumQueuedUploadBytes(store),
+    storage: listQueuedUploads(store).reduce((total, file) => total + file.sizeBytes, used.storage),
   };
 }
 

@@ -35,6 +35,7 @@ export const plans = {
   reason: {
     upgrade: 'Upgrade to {{plan}} to carry on where you left off.',
     noUpgrade: 'No plan offers more.',
+    noTeamFeatures: 'Your plan has no team features',
     remedies: {
       drones: 'Retiring a drone frees its slot and keeps its history.',
       flights: 'Your work is kept, and the count resets on {{date}}.',
@@ -50,7 +51,8 @@ export const plans = {
     unlimitedAmount: '{{used}} · no limit',
     reset: 'Flights, reports and questions reset on {{date}}, at 00:00 Madrid time.',
     fromTeam: 'You have Business through your team, which shares its storage.',
-    offline: 'You are offline. This is the last known usage plus the work on this phone.',
+    lastKnown:
+      'No connection to the server. This is the last known usage plus the work on this phone.',
   },
   comparison: {
     title: 'Compare plans',

@@ -37,6 +37,7 @@ export const plans: typeof english = {
   reason: {
     upgrade: 'Pásate a {{plan}} para seguir donde lo dejaste.',
     noUpgrade: 'Ningún plan ofrece más.',
+    noTeamFeatures: 'Tu plan no incluye las funciones de equipo',
     remedies: {
       drones: 'Retirar un dron libera su plaza y conserva su historial.',
       flights: 'Tu trabajo se conserva y el contador se reinicia el {{date}}.',
@@ -52,7 +53,8 @@ export const plans: typeof english = {
     unlimitedAmount: '{{used}} · sin límite',
     reset: 'Vuelos, informes y preguntas se reinician el {{date}} a las 00:00, hora peninsular.',
     fromTeam: 'Tienes Business a través de tu equipo, que comparte su espacio.',
-    offline: 'Estás sin conexión. Este es el último consumo conocido más lo hecho en este móvil.',
+    lastKnown:
+      'Sin conexión con el servidor. Este es el último consumo conocido más lo hecho en este móvil.',
   },
   comparison: {
     title: 'Compara los planes',

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { Header, Screen } from '../../../components/common';
+import { useOpenUrl } from '../../../hooks';
+import { DataCreditsView } from './DataCreditsScreen.view';
 
 export function DataCreditsScreen(): ReactNode {
-  return <Screen header={<Header title="DataCredits" />} />;
+  const openUrl = useOpenUrl();
+  return <DataCreditsView onOpenUrl={openUrl} />;
 }
