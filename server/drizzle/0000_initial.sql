@@ -20,6 +20,23 @@ CREATE TABLE "sign_in_challenges" (
 	CONSTRAINT "sign_in_challenges_link_unique" UNIQUE("link_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "plan_grants" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"plan" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"store" text NOT NULL,
+	"purchase_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"state" text NOT NULL,
+	"is_sandbox" boolean NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL,
+	"next_check_at" timestamp with time zone,
+	CONSTRAINT "purchases_store_purchase_id_pk" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "file_links" (
 	"storage_key" uuid NOT NULL,
 	"record_id" uuid NOT NULL,
@@ -108,6 +125,8 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_grants" ADD CONSTRAINT "plan_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_links" ADD CONSTRAINT "file_links_storage_key_files_storage_key_fk" FOREIGN KEY ("storage_key") REFERENCES "public"."files"("storage_key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -118,6 +137,8 @@ ALTER TABLE "usage_claims" ADD CONSTRAINT "usage_claims_user_id_users_id_fk" FOR
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_next_check_index" ON "purchases" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "file_links_record_index" ON "file_links" USING btree ("record_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "files_owner_content_index" ON "files" USING btree ("owner_id","sha256");--> statement-breakpoint
 CREATE INDEX "invites_team_index" ON "invites" USING btree ("team_id");--> statement-breakpoint

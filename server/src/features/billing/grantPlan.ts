@@ -9,7 +9,10 @@ import { recomputePlan } from './recomputePlan';
 /** Replaces the operator's grant to an account. A purchase or a team can still give a higher plan. */
 export function grantPlan(db: Database, email: string, plan: PlanId, now: Date): Promise<User> {
   return db.transaction(async transaction => {
-    const [user] = await transaction.select({ id: users.id }).from(users).where(eq(users.email, email));
+    const [user] = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.email, email));
     if (!user) throw new Error(`No account has the address ${email}; its owner must sign in first`);
     await transaction
       .insert(planGrants)

@@ -12,7 +12,10 @@ import { verifyPurchase } from './verifyPurchase';
 
 const REFRESH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 
-export function createBillingFeature(context: AppContext, verifiers: StoreVerifiers): ServerFeature {
+export function createBillingFeature(
+  context: AppContext,
+  verifiers: StoreVerifiers,
+): ServerFeature {
   // Every verification spends the store's API quota, which all accounts share.
   const limitVerifications = createRateLimit(context, {
     name: 'billing-verify',

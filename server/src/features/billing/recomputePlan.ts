@@ -7,7 +7,11 @@ import { lockAccount } from '../account/lockAccount';
 import { applyTeamPlanChange } from '../team/planChange';
 
 /** The only writer of `users.plan`: the highest plan among the user's grant and active purchases. */
-export async function recomputePlan(transaction: Transaction, userId: string, now: Date): Promise<void> {
+export async function recomputePlan(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
   const user = await lockAccount(transaction, userId);
   const entitlements = await transaction
     .select({ plan: planGrants.plan })

@@ -27,13 +27,17 @@ const RECOVERY_WINDOW_MS = 100 * MS_PER_DAY;
 function getNextCheckTime({ state, expiresAt }: StoreSubscription, checkedAt: Date): Date | null {
   if (state === 'pending') return checkedAt;
   const routineCheckAt = new Date(checkedAt.getTime() + CHECK_INTERVAL_MS);
-  if (state === 'active') return expiresAt && expiresAt < routineCheckAt ? expiresAt : routineCheckAt;
+  if (state === 'active')
+    return expiresAt && expiresAt < routineCheckAt ? expiresAt : routineCheckAt;
   const canRecover = expiresAt && checkedAt.getTime() - expiresAt.getTime() < RECOVERY_WINDOW_MS;
   return canRecover ? routineCheckAt : null;
 }
 
 /** Undefined for a purchase made outside the app, or by an account that has since been deleted. */
-async function findBuyerId(transaction: Transaction, { accountId }: StoreSubscription): Promise<string | undefined> {
+async function findBuyerId(
+  transaction: Transaction,
+  { accountId }: StoreSubscription,
+): Promise<string | undefined> {
   const userId = idSchema.safeParse(accountId).data;
   if (!userId) return undefined;
   const [user] = await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId));
@@ -46,7 +50,10 @@ async function markPurchaseReplaced(
   purchaseId: string,
   successor: PurchaseRow,
 ): Promise<string> {
-  const row = (await findPurchase(transaction, successor.store, purchaseId)) ?? { ...successor, purchaseId };
+  const row = (await findPurchase(transaction, successor.store, purchaseId)) ?? {
+    ...successor,
+    purchaseId,
+  };
   await savePurchase(transaction, { ...row, state: 'replaced', nextCheckAt: null });
   return row.userId;
 }
@@ -68,11 +75,16 @@ export function recordSubscription(
     if (!userId) return 'inactive';
     if (callerId && callerId !== userId)
       throw new HttpError(409, 'purchase_in_use', 'The purchase belongs to another account');
-    if (previous && (previous.state === 'replaced' || previous.checkedAt > checkedAt)) return previous.state;
+    if (previous && (previous.state === 'replaced' || previous.checkedAt > checkedAt))
+      return previous.state;
 
     const { email } = await loadUser(transaction, userId);
     if (isSandbox && state !== 'inactive' && !settings.STORE_TESTER_EMAILS.includes(email))
-      throw new HttpError(403, 'sandbox_purchase', 'Sandbox purchases are for tester accounts only');
+      throw new HttpError(
+        403,
+        'sandbox_purchase',
+        'Sandbox purchases are for tester accounts only',
+      );
 
     const nextCheckAt = getNextCheckTime(subscription, checkedAt);
     const row = { store, purchaseId, userId, plan, state, isSandbox, checkedAt, nextCheckAt };

@@ -15,7 +15,11 @@ function deactivatePurchase({ db }: AppContext, row: PurchaseRow, checkedAt: Dat
   });
 }
 
-async function refreshPurchase(context: AppContext, verifiers: StoreVerifiers, row: PurchaseRow): Promise<void> {
+async function refreshPurchase(
+  context: AppContext,
+  verifiers: StoreVerifiers,
+  row: PurchaseRow,
+): Promise<void> {
   const { store } = row;
   const verifier = verifiers[store];
   if (!verifier) throw new Error(`Store ${store} is not configured`);

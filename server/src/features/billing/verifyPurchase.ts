@@ -22,13 +22,16 @@ export async function verifyPurchase(
 ): Promise<void> {
   const { logger, getNow } = context;
   const verifier = verifiers[store];
-  if (!verifier) throw new HttpError(503, 'store_not_configured', `Store ${store} is not configured`);
+  if (!verifier)
+    throw new HttpError(503, 'store_not_configured', `Store ${store} is not configured`);
 
   const checkedAt = getNow();
   const subscription = await verifier
     .verifyReceipt(receipt, checkedAt)
     .catch((error: unknown) => throwStoreError(logger, error));
-  const state = subscription && (await recordSubscription(context, { store, subscription, checkedAt, callerId }));
+  const state =
+    subscription &&
+    (await recordSubscription(context, { store, subscription, checkedAt, callerId }));
   if (state === 'pending') throw new HttpError(409, 'purchase_pending', 'The payment is pending');
   if (state !== 'active')
     throw new HttpError(410, 'purchase_expired', 'The subscription has ended or was refunded');

@@ -1,6 +1,6 @@
 import { getUsageMonth } from '@vencejo/core';
 import type { LimitId, Usage, User } from '@vencejo/core';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { files } from '../../db/schema/files';
@@ -25,6 +25,7 @@ export async function loadUsage(db: Queryable, user: User, now: Date): Promise<U
     teamId && user.plan === 'business'
       ? db.select({ id: users.id }).from(users).where(eq(users.teamId, teamId))
       : [userId];
+  const isCountedFile = and(inArray(files.ownerId, storageOwnerIds), isNull(files.releasedAt));
   const seatCount = teamId
     ? sql`${db.$count(users, eq(users.teamId, teamId))} + ${db.$count(invites, and(eq(invites.teamId, teamId), eq(invites.status, 'pending'), gt(invites.expiresAt, now)))}`
     : sql`0`;
@@ -43,7 +44,7 @@ export async function loadUsage(db: Queryable, user: User, now: Date): Promise<U
       reports: countClaims('reports'),
       questions: countClaims('questions'),
       storage:
-        sql`(select coalesce(sum(${files.sizeBytes}), 0) from ${files} where ${inArray(files.ownerId, storageOwnerIds)})`.mapWith(
+        sql`(select coalesce(sum(${files.sizeBytes}), 0) from ${files} where ${isCountedFile})`.mapWith(
           Number,
         ),
       seats: seatCount.mapWith(Number),

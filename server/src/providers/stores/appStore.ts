@@ -3,7 +3,13 @@ import { SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
 import { verifyAppStoreSignature } from './appStoreSignature';
-import { APP_ID, fetchFromStore, getProductPlan, InvalidReceiptError, readStoreResponse } from './storeVerifier';
+import {
+  APP_ID,
+  fetchFromStore,
+  getProductPlan,
+  InvalidReceiptError,
+  readStoreResponse,
+} from './storeVerifier';
 import type { PurchaseReference, StoreSubscription, StoreVerifier } from './storeVerifier';
 
 interface AppStoreOptions {
@@ -73,7 +79,9 @@ export class AppStoreVerifier implements StoreVerifier {
   }
 
   private async decodeTransaction(jws: string): Promise<AppStoreTransaction> {
-    return transactionSchema.parse(await verifyAppStoreSignature(jws, this.options.rootFingerprint));
+    return transactionSchema.parse(
+      await verifyAppStoreSignature(jws, this.options.rootFingerprint),
+    );
   }
 
   private async fetchStatus(

@@ -29,7 +29,10 @@ async function assertTrustedChain(
     throw new Error('The root certificate in x5c is not the pinned root');
   if (!intermediate.getExtension(BasicConstraintsExtension)?.ca)
     throw new Error('The intermediate certificate in x5c is not a CA');
-  if (!intermediate.getExtension(INTERMEDIATE_AUTHORITY_OID) || !leaf.getExtension(RECEIPT_SIGNER_OID))
+  if (
+    !intermediate.getExtension(INTERMEDIATE_AUTHORITY_OID) ||
+    !leaf.getExtension(RECEIPT_SIGNER_OID)
+  )
     throw new Error('A certificate in x5c lacks its App Store extension');
 
   const results = await Promise.all([
@@ -42,7 +45,10 @@ async function assertTrustedChain(
 }
 
 /** Returns the payload of a compact JWS that the App Store signed. Throws for any other input. */
-export async function verifyAppStoreSignature(jws: string, rootFingerprint: string): Promise<unknown> {
+export async function verifyAppStoreSignature(
+  jws: string,
+  rootFingerprint: string,
+): Promise<unknown> {
   const { x5c } = headerSchema.parse(decodeProtectedHeader(jws));
   const payload = payloadSchema.parse(decodeJwt(jws));
   await assertTrustedChain(x5c, rootFingerprint, payload.signedDate);

@@ -28,7 +28,10 @@ function signAssertion(account: ServiceAccount, tokenUrl: string, now: Date): Pr
 }
 
 /** Obtains access tokens with the JWT bearer grant (RFC 7523) and reuses each until it expires. */
-export function createAccessTokenSource(origin: string, account: ServiceAccount): AccessTokenSource {
+export function createAccessTokenSource(
+  origin: string,
+  account: ServiceAccount,
+): AccessTokenSource {
   const tokenUrl = `${origin}/token`;
   let cached = { token: '', expiresAtMs: 0 };
 

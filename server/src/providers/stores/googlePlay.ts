@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import type { AccessTokenSource } from './googleAccessToken';
-import { APP_ID, fetchFromStore, getProductPlan, InvalidReceiptError, readStoreResponse } from './storeVerifier';
+import {
+  APP_ID,
+  fetchFromStore,
+  getProductPlan,
+  InvalidReceiptError,
+  readStoreResponse,
+} from './storeVerifier';
 import type { PurchaseReference, StoreSubscription, StoreVerifier } from './storeVerifier';
 
 /** Printable ASCII that cannot be read as a `.` or `..` path segment. */
@@ -28,7 +34,9 @@ const purchaseSchema = z.object({
   lineItems: z.tuple([lineItemSchema], lineItemSchema),
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
-  externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
+  externalAccountIdentifiers: z
+    .object({ obfuscatedExternalAccountId: z.string().optional() })
+    .optional(),
 });
 type PlayPurchase = z.output<typeof purchaseSchema>;
 type LineItem = z.output<typeof lineItemSchema>;
@@ -65,7 +73,8 @@ export class GooglePlayVerifier implements StoreVerifier {
     const purchase = await this.fetchPurchase(token, now);
     if (!purchase) return null;
     // A deferred plan change lists the outgoing and the incoming product.
-    const item = purchase.lineItems.find(candidate => isUnexpired(candidate, now)) ?? purchase.lineItems[0];
+    const item =
+      purchase.lineItems.find(candidate => isUnexpired(candidate, now)) ?? purchase.lineItems[0];
     const state = getState(purchase, item, now);
     const needsAcknowledgement =
       state === 'active' && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
@@ -88,7 +97,8 @@ export class GooglePlayVerifier implements StoreVerifier {
   }
 
   private async fetchPurchase(token: string, now: Date): Promise<PlayPurchase | null> {
-    if (!PURCHASE_TOKEN_PATTERN.test(token)) throw new InvalidReceiptError('The purchase token is malformed');
+    if (!PURCHASE_TOKEN_PATTERN.test(token))
+      throw new InvalidReceiptError('The purchase token is malformed');
     const url = `${this.purchasesUrl}/subscriptionsv2/tokens/${encodeURIComponent(token)}`;
     const response = await fetchFromStore(url, { headers: await this.createHeaders(now) });
     if (response.status === DROPPED_TOKEN_STATUS) return null;

@@ -21,7 +21,10 @@ function requireSetting(settings: Settings, name: StoreSettingName): string {
   return value;
 }
 
-function createAppStoreVerifier(settings: Settings, rootFingerprint: string): StoreVerifier | undefined {
+function createAppStoreVerifier(
+  settings: Settings,
+  rootFingerprint: string,
+): StoreVerifier | undefined {
   if (!settings.APP_STORE_URL) return undefined;
   return new AppStoreVerifier({
     origin: settings.APP_STORE_URL,

@@ -45,12 +45,17 @@ export function getProductPlan(productId: string): PaidPlanId {
 }
 
 export function fetchFromStore(url: string, options: RequestInit): Promise<Response> {
-  return fetch(url, { ...options, redirect: 'error', signal: AbortSignal.timeout(STORE_TIMEOUT_MS) });
+  return fetch(url, {
+    ...options,
+    redirect: 'error',
+    signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
+  });
 }
 
 /** The error omits the URL's path, which holds a purchase id. */
 export async function readStoreResponse(response: Response): Promise<string> {
   const body = await response.text();
-  if (!response.ok) throw new Error(`${new URL(response.url).host} answered HTTP ${response.status}`);
+  if (!response.ok)
+    throw new Error(`${new URL(response.url).host} answered HTTP ${response.status}`);
   return body;
 }
