@@ -1,1 +1,4 @@
-export * from './AttachmentsProvider';
+export { AttachmentsProvider, useAttachmentFiles } from './AttachmentsProvider';
+export { AttachmentRow } from './components/AttachmentRow';
+export { AttachmentsField } from './components/AttachmentsField';
+export { isImageAttachment, mergeAttachments } from './recordAttachments';

@@ -50,7 +50,6 @@ export const es = {
   errors: {
     ...common.errors,
     ...assistant.errors,
-    ...attachments.errors,
     ...plans.errors,
     ...sync.errors,
     ...team.errors,

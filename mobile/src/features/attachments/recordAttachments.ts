@@ -1,0 +1,55 @@
+import { attachmentsSchema } from '@vencejo/core';
+import type { FileRef } from '@vencejo/core';
+import type { RecordEntry } from '../../store/entry';
+import type { RecordStore } from '../../store/RecordStore';
+
+const ATTACHMENT_ENTITIES = ['credential', 'incident'] as const;
+
+export interface RecordAttachment {
+  entity: (typeof ATTACHMENT_ENTITIES)[number];
+  recordId: string;
+  attachment: FileRef;
+}
+
+/** The attachments of every visible record. */
+export function listRecordAttachments(store: RecordStore): RecordAttachment[] {
+  return ATTACHMENT_ENTITIES.flatMap(entity =>
+    store
+      .listRecords(entity)
+      .flatMap(record =>
+        record.attachments.map(attachment => ({ entity, recordId: record.id, attachment })),
+      ),
+  );
+}
+
+export function findSavedAttachment(store: RecordStore, id: string): FileRef | undefined {
+  return listRecordAttachments(store).find(({ attachment }) => attachment.id === id)?.attachment;
+}
+
+/** The attachments in any version of the record that discarding or reapplying local work can restore. */
+export function listRestorableAttachments({ server, queue, lostEdit }: RecordEntry): FileRef[] {
+  return [server, ...queue, lostEdit].flatMap(version =>
+    attachmentsSchema.parse(version?.fields.attachments),
+  );
+}
+
+/**
+ * Applies a form's additions and removals, from `initial` to `edited`, to the record's `current`
+ * list. Uploads that finished, and changes that synced, while the form was open are kept.
+ */
+export function mergeAttachments(
+  current: FileRef[],
+  initial: FileRef[],
+  edited: FileRef[],
+): FileRef[] {
+  const hasId = (list: FileRef[], id: string): boolean =>
+    list.some(attachment => attachment.id === id);
+  return [
+    ...current.filter(({ id }) => hasId(edited, id) || !hasId(initial, id)),
+    ...edited.filter(({ id }) => !hasId(initial, id) && !hasId(current, id)),
+  ];
+}
+
+export function isImageAttachment({ mime }: FileRef): boolean {
+  return mime.startsWith('image/');
+}
