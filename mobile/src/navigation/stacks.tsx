@@ -61,7 +61,11 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="MaintenanceLogForm" component={MaintenanceLogFormScreen} />
       <Stack.Screen name="MaintenanceActionForm" component={MaintenanceActionFormScreen} />
       <Stack.Screen name="Credentials" component={CredentialsScreen} />
-      <Stack.Screen name="CredentialForm" component={CredentialFormScreen} />
+      <Stack.Screen
+        name="CredentialForm"
+        component={CredentialFormScreen}
+        getId={({ params }) => params?.credentialId}
+      />
       <Stack.Screen name="AttachmentViewer" component={AttachmentViewerScreen} />
       <Stack.Screen name="Permits" component={PermitsScreen} />
       <Stack.Screen name="PermitWizard" component={PermitWizardScreen} />

@@ -1,2 +1,4 @@
 export * from './fields';
 export * from './useSchemaForm';
+export * from './useRecordEditor';
+export * from './RecordFormScreen';

@@ -49,7 +49,7 @@ export const fleet = {
     duplicate: {
       title: 'This drone is already in your fleet',
       message: '{{name}} has the same serial number.',
-      error: 'Another drone has this serial number.',
+      ignore: 'It is a different drone',
       open: 'Open that drone',
       use: 'Use it for this flight',
     },
@@ -69,7 +69,7 @@ export const fleet = {
     regNoHint: 'Usually your operator number, which must be on the drone.',
     windLimit: 'Wind limit ({{unit}})',
     windLimitHint: 'The maker’s limit. A low one brings wind warnings earlier.',
-    windLimitRange: 'Enter a speed from {{min}} to {{max}}.',
+    windLimitRange: 'Enter a speed from {{min}} to {{max}} {{unit}}.',
     sharedHint: 'Every member can fly it and see its maintenance.',
   },
   requirements: {

@@ -51,7 +51,7 @@ export const fleet: typeof english = {
     duplicate: {
       title: 'Este dron ya está en tu flota',
       message: '{{name}} tiene el mismo número de serie.',
-      error: 'Otro dron tiene este número de serie.',
+      ignore: 'Es un dron distinto',
       open: 'Abrir ese dron',
       use: 'Usarlo en este vuelo',
     },
@@ -71,7 +71,7 @@ export const fleet: typeof english = {
     regNoHint: 'Suele ser tu número de operador, que debe ir en el dron.',
     windLimit: 'Límite de viento ({{unit}})',
     windLimitHint: 'El del fabricante. Si es bajo, los avisos de viento llegan antes.',
-    windLimitRange: 'Escribe una velocidad entre {{min}} y {{max}}.',
+    windLimitRange: 'Escribe una velocidad entre {{min}} y {{max}} {{unit}}.',
     sharedHint: 'Todos los miembros pueden volarlo y ver su mantenimiento.',
   },
   requirements: {

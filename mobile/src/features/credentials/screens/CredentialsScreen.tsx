@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
-import { Header, Screen } from '../../../components/common';
+import type { ScreenProps } from '../../../navigation/types';
+import { useCredentialItems } from '../hooks/useCredentialItems';
+import { CredentialsView } from './CredentialsScreen.view';
 
-export function CredentialsScreen(): ReactNode {
-  return <Screen header={<Header title="Credentials" />} />;
+export function CredentialsScreen({ navigation }: ScreenProps<'Credentials'>): ReactNode {
+  const items = useCredentialItems();
+  return (
+    <CredentialsView
+      items={items}
+      onAdd={() => navigation.navigate('CredentialForm')}
+      onOpen={credentialId => navigation.navigate('CredentialForm', { credentialId })}
+    />
+  );
 }

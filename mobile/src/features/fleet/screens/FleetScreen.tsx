@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
-import { Header, Screen } from '../../../components/common';
+import { useRootNavigation } from '../../../hooks';
+import { useDroneSummaries } from '../hooks/useDroneSummaries';
+import { FleetView } from './FleetScreen.view';
 
 export function FleetScreen(): ReactNode {
-  return <Screen header={<Header title="Fleet" />} />;
+  const navigation = useRootNavigation();
+  const drones = useDroneSummaries();
+  return (
+    <FleetView
+      drones={drones}
+      onAdd={() => navigation.navigate('DroneWizard')}
+      onOpen={droneId => navigation.navigate('DroneDetail', { droneId })}
+    />
+  );
 }

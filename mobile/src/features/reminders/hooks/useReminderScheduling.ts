@@ -1,35 +1,27 @@
 import { focusManager } from '@tanstack/react-query';
-import { planReminders } from '@vencejo/core';
 import { useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../../../device';
 import type { ReminderNotification } from '../../../device';
 import { showToast } from '../../../feedback';
-import { useToday } from '../../../hooks';
 import { i18n } from '../../../i18n';
 import { useSessionManager } from '../../../session';
-import { useProfile, useRecords, useRecordStore } from '../../../store';
+import { useProfile, useRecordStore } from '../../../store';
 import { createNotification } from '../createNotification';
 import { ReminderScheduler } from '../ReminderScheduler';
 import { useNotificationPermission } from './useNotificationPermission';
+import { usePlannedReminders } from './usePlannedReminders';
 
 function reportFailure(): void {
   showToast(i18n.t('reminders.schedulingFailed'), 'error');
 }
 
 function usePlannedNotifications(): ReminderNotification[] {
-  const store = useRecordStore();
-  const { language, remindersEnabled } = useProfile();
-  const credentials = useRecords('credential');
-  const visibleActions = useRecords('maintenanceAction');
-  const drones = useRecords('drone');
-  const today = useToday();
-  return useMemo(() => {
-    if (!remindersEnabled) return [];
-    const actions = visibleActions.filter(action => store.isOwnRecord(action.id));
-    return planReminders({ credentials, actions, drones }, today).map(reminder =>
-      createNotification(reminder, language),
-    );
-  }, [store, remindersEnabled, language, credentials, visibleActions, drones, today]);
+  const { language } = useProfile();
+  const reminders = usePlannedReminders();
+  return useMemo(
+    () => reminders.map(reminder => createNotification(reminder, language)),
+    [reminders, language],
+  );
 }
 
 /** Keeps local notifications in step with the account's records. Mount it once per session. */
