@@ -1,4 +1,1 @@
-export * from './droneFindings';
-export * from './levels';
-export * from './obligations';
-export * from './paperworkFindings';
+export {};

@@ -1,5 +1,3 @@
 export * from './defaults';
 export * from './flightTime';
-export * from './logbook';
-export * from './schedule';
 export * from './stateMachine';

@@ -5,7 +5,6 @@ export * from './drone';
 export * from './entities';
 export * from './fields';
 export * from './fileRef';
-export * from './finding';
 export * from './flight';
 export * from './incident';
 export * from './maintenance';
