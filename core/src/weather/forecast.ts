@@ -1,5 +1,5 @@
 import type { LonLat } from '../records/area';
-import { addDays, getLocalDate, toInstant } from '../time';
+import { addDays, getLocalDate, MS_PER_HOUR, toInstant } from '../time';
 import { findSpanExtremes } from './extremes';
 import type { Forecast, Weather, WeatherDay, WeatherHour } from './schema';
 import { getDaySpan, getSpanBounds } from './span';
@@ -59,4 +59,14 @@ export function buildForecast(
 /** The first date on which the forecast reaches the end of `span`. */
 export function getForecastAvailableDate(span: WeatherSpan, timeZone: string): string {
   return addDays(getLocalDate(getSpanBounds(span).endMs - 1, timeZone), 1 - FORECAST_DAY_COUNT);
+}
+
+/** The provider's current conditions while they are recent, and the nearest hour's after that. */
+export function findCurrentConditions(
+  { current, hours }: Forecast,
+  nowMs: number,
+): WeatherHour | null {
+  const isNearNow = (row: WeatherHour | null): boolean =>
+    row !== null && Math.abs(Date.parse(row.time) - nowMs) <= MS_PER_HOUR / 2;
+  return [current, ...hours].find(isNearNow) ?? null;
 }

@@ -1,7 +1,7 @@
 export * from './betterTimes';
 export * from './forecast';
 export * from './freshness';
-export { buildKpReport, findKpSlot, getKpLevel, KP_SLOT_MS } from './kp';
+export { buildKpReport, findKpSlot, getKpLevel, KP_SLOT_MS, selectKpSlots } from './kp';
 export * from './limits';
 export * from './schema';
 export * from './sky';

@@ -1,9 +1,9 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '../time';
 import { FORECAST_DAY_COUNT } from './forecast';
+import { WEATHER_LIMITS } from './limits';
 import type { KpReport, KpSlot } from './schema';
 import { getSpanBounds, toIsoString } from './span';
 import type { WeatherSpan } from './span';
-import { WEATHER_LIMITS } from './limits';
 
 export const KP_SLOT_MS = 3 * MS_PER_HOUR;
 
@@ -59,15 +59,21 @@ export interface SpanKp {
   hasOutlook: boolean;
 }
 
+/** The slots that overlap `span`. */
+export function selectKpSlots(slots: readonly KpSlot[], span: WeatherSpan): KpSlot[] {
+  const { startMs, endMs } = getSpanBounds(span);
+  const [first, end] = [getSlotStart(startMs), toIsoString(endMs)];
+  return slots.filter(({ start }) => start >= first && start < end);
+}
+
 export function findSpanKp(allSlots: readonly KpSlot[], span: WeatherSpan): SpanKp {
   const { startMs, endMs } = getSpanBounds(span);
-  const first = getSlotStart(startMs);
-  const last = getSlotStart(Math.max(startMs, endMs - 1));
-  const slots = allSlots.filter(({ start }) => start >= first && start <= last);
+  const expectedCount = Math.ceil(endMs / KP_SLOT_MS) - Math.floor(startMs / KP_SLOT_MS);
+  const slots = selectKpSlots(allSlots, span);
   const maxKp = Math.max(...slots.map(slot => slot.kp));
   return {
     peak: slots.find(slot => slot.kp === maxKp),
-    isComplete: slots.length === (Date.parse(last) - Date.parse(first)) / KP_SLOT_MS + 1,
+    isComplete: slots.length === Math.max(1, expectedCount),
     hasOutlook: slots.some(slot => slot.source === 'outlook'),
   };
 }

@@ -14,6 +14,11 @@ export function getWindLimitMs(droneLimitMs?: number | null): number {
   return Math.min(WEATHER_LIMITS.windMs, droneLimitMs ?? Infinity);
 }
 
+export function getNearestTemperatureLimitC(temperatureC: number): number {
+  const { minTemperatureC, maxTemperatureC } = WEATHER_LIMITS;
+  return temperatureC < (minTemperatureC + maxTemperatureC) / 2 ? minTemperatureC : maxTemperatureC;
+}
+
 /**
  * Rounds `value` for display beside `limit`, which is displayed with one decimal. The result stays
  * on the same side of the limit as `value`: 9.96 against 10 gives 9.9, and -0.3 against 0 gives -0.3.

@@ -1,0 +1,32 @@
+import type { WeatherWarning } from '@vencejo/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Icon, Row, Stack, Text } from '../../../components/ui';
+import { useFormatter } from '../../../i18n';
+import { WARNING_ICONS, WEATHER_APPEARANCES } from '../appearance';
+import { describeWeatherWarnings } from '../warningText';
+
+interface WarningListProps {
+  warnings: WeatherWarning[];
+  timeZone: string;
+}
+
+export function WarningList({ warnings, timeZone }: WarningListProps): ReactNode {
+  const { t } = useTranslation();
+  const lines = describeWeatherWarnings(warnings, t, useFormatter(), timeZone);
+  if (lines.length === 0) return null;
+  return (
+    <Stack role="list" gap="md">
+      {lines.map(({ kind, level, text }) => (
+        <Row key={kind} role="listitem" align="flex-start" testID={`weather-warning-${kind}`}>
+          <Icon icon={WARNING_ICONS[kind]} tone={WEATHER_APPEARANCES[level].tone} />
+          <Text style={styles.text}>{text}</Text>
+          <Badge label={t(`weather.level.${level}`)} tone={WEATHER_APPEARANCES[level].tone} />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1, lineHeight: 20 } });
