@@ -23,8 +23,9 @@ export async function startProviderStandIns(): Promise<ProviderStandIns> {
   const geocoder = createGeocoderStandIn();
   const weather = createWeatherStandIn(switches);
   const app = express()
+    // `Retry-After: 0` lets the server recover on its first request after the switch is reset.
     .use((_request, response, next) =>
-      switches.isProviderDown ? response.sendStatus(503) : next(),
+      switches.isProviderDown ? response.set('Retry-After', '0').sendStatus(503) : next(),
     )
     .use(enaire.router, geocoder.router, weather.router);
   const server = await listenOnLoopback(app);
