@@ -26,6 +26,15 @@ export function isFlownStatus(status: unknown): boolean {
   return status === 'in_progress' || status === 'completed';
 }
 
+export function isTakeOff(fromStatus: unknown, toStatus: unknown): boolean {
+  return !isFlownStatus(fromStatus) && isFlownStatus(toStatus);
+}
+
+/** Whether `status` is one that `getSubmittedStatus` returns. */
+export function isSubmissionStatus(status: unknown): boolean {
+  return status === 'planned' || status === 'pending_approval';
+}
+
 /** Whether a flight in `status` has been submitted, and so counts against the plan. */
 export function isCountedStatus(status: unknown): boolean {
   return status !== undefined && status !== 'draft' && status !== 'cancelled';
@@ -64,8 +73,13 @@ export function resolveRequestedStatus(
   if (isFlownStatus(status) && hasActualTimes)
     return resolveFlownStatus(previous, status, submittedStatus);
 
-  const nextStatus =
-    status === 'planned' || status === 'pending_approval' ? submittedStatus : status;
-  const isLegal = nextStatus === previous.status || canTransition(previous.status, nextStatus);
+  const nextStatus = isSubmissionStatus(status) ? submittedStatus : status;
+  // A pilot who has left the team, or whose team's plan lapsed, no longer has an approver.
+  const isApprovalWaived =
+    nextStatus === 'planned' && ['pending_approval', 'approved'].includes(previous.status);
+  const isLegal =
+    isApprovalWaived ||
+    nextStatus === previous.status ||
+    canTransition(previous.status, nextStatus);
   return isLegal ? { status: nextStatus, flownWhile: previous.flownWhile } : null;
 }

@@ -7,12 +7,12 @@ export const MAX_NOTES_LENGTH = 4000;
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE_CHARACTER = /[\u0000\ud800-\udfff]/u;
 
+export function isStorableText(text: string): boolean {
+  return !UNSTORABLE_CHARACTER.test(text);
+}
+
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine(text => !UNSTORABLE_CHARACTER.test(text), 'invalidCharacter');
+  return z.string().trim().max(maxLength).refine(isStorableText, 'invalidCharacter');
 }
 
 /** An absent field is stored as `null`, so that clearing it survives JSON serialisation. */

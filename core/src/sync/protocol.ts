@@ -3,6 +3,9 @@ import { limitViolationSchema, usageSchema } from '../plans';
 import { ENTITIES, idSchema, userSchema } from '../records';
 
 export const MAX_CHANGES_PER_PUSH = 1000;
+export const MAX_REVISIONS_PER_REQUEST = 10_000;
+/** The most characters that one record's fields may take as JSON. */
+export const MAX_RECORD_LENGTH = 1_000_000;
 
 const fieldsSchema = z.record(z.string(), z.unknown());
 export type Fields = z.output<typeof fieldsSchema>;
@@ -15,6 +18,8 @@ const changeSchema = z.object({
   fields: fieldsSchema.default({}),
   /** The earlier values of `fields`. Absent on creation. */
   base: fieldsSchema.optional(),
+  /** Marks a creation by a client that knows of the record's deletion. No other put undoes one. */
+  undelete: z.boolean().optional(),
 });
 export type Change = z.output<typeof changeSchema>;
 
@@ -78,4 +83,6 @@ export const pullResponseSchema = syncResponseSchema.extend({
 });
 export type PullResponse = z.output<typeof pullResponseSchema>;
 
-export const revisionListSchema = z.object({ revisions: z.array(idSchema).max(100_000) });
+export const revisionListSchema = z.object({
+  revisions: z.array(idSchema).max(MAX_REVISIONS_PER_REQUEST),
+});

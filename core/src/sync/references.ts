@@ -1,3 +1,4 @@
+import { ENTITIES } from '../records';
 import type { Entity } from '../records';
 import type { Fields } from './protocol';
 
@@ -31,7 +32,17 @@ export function getReferencedIds(entity: Entity, fields: Fields): string[] {
   return reference ? [fields[reference.field]].flat().filter(id => typeof id === 'string') : [];
 }
 
+/** Names `ownerId` as the owner, and as the pilot of a flight that has none. */
 export function setOwnerField(entity: Entity, fields: Fields, ownerId: string): Fields {
   const ownerField = OWNER_FIELDS[entity];
-  return ownerField ? { ...fields, [ownerField]: ownerId } : fields;
+  return {
+    ...fields,
+    ...(ownerField && { [ownerField]: ownerId }),
+    ...(entity === 'flight' && { pilotId: fields.pilotId ?? ownerId }),
+  };
+}
+
+/** The entities whose references have the rule `onDelete`. */
+export function listEntitiesByDeleteRule(onDelete: Reference['onDelete']): Entity[] {
+  return ENTITIES.filter(entity => REFERENCES[entity]?.onDelete === onDelete);
 }

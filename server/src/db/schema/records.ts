@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -25,6 +26,8 @@ export const records = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     fields: jsonb().$type<Fields>().notNull(),
+    /** The characters that `fields` takes as JSON. It bounds the size of a pull's page. */
+    fieldsLength: integer().notNull(),
     referencedIds: uuid().array().notNull(),
     deleted: boolean().notNull(),
     /** The team that the record is, or last was, shared with. */

@@ -1,4 +1,9 @@
-import { isCountedStatus, isFlownStatus, resolveRequestedStatus } from '@vencejo/core';
+import {
+  hasFlightPlanChanged,
+  isCountedStatus,
+  isFlownStatus,
+  resolveRequestedStatus,
+} from '@vencejo/core';
 import type { EntityFields } from '@vencejo/core';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../db/schema/users';
@@ -15,7 +20,7 @@ async function resolvePilotId({
   previous,
   fields,
 }: RecordPut<FlightFields>): Promise<string> {
-  const pilotId = fields.pilotId ?? previous?.pilotId ?? user.id;
+  const pilotId = fields.pilotId ?? user.id;
   if (pilotId === user.id || pilotId === previous?.pilotId) return pilotId;
   if (user.teamId && user.plan === 'business' && user.role !== 'pilot') {
     const memberCount = await transaction.$count(
@@ -39,6 +44,15 @@ function assertDroneAvailable(
   }
 }
 
+/** An approval covers only the plan that the approver saw. */
+function isFlownOutsideApproval({ previous, fields }: RecordPut<FlightFields>): boolean {
+  return (
+    previous?.status === 'approved' &&
+    isFlownStatus(fields.status) &&
+    hasFlightPlanChanged(previous, fields)
+  );
+}
+
 export const flightHandler: RecordHandler<FlightFields> = {
   async preparePut(put) {
     const { id, user, previous, fields } = put;
@@ -56,7 +70,8 @@ export const flightHandler: RecordHandler<FlightFields> = {
     if (isSubmission) await claimMonthlyUsage(put, 'flights', id);
     return {
       ...fields,
-      ...resolved,
+      status: resolved.status,
+      flownWhile: isFlownOutsideApproval(put) ? 'pending_approval' : resolved.flownWhile,
       pilotId: await resolvePilotId(put),
       teamId: isSubmission ? user.teamId : teamId,
     };

@@ -1,24 +1,13 @@
-import type { PullRequest, PullResponse, ResetReason, User } from '@vencejo/core';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import type { PullRequest, PullResponse, ResetReason } from '@vencejo/core';
 import type { AppContext } from '../../context';
-import type { Queryable } from '../../db/client';
-import { records } from '../../db/schema/records';
-import type { RecordRow } from '../../db/schema/records';
 import { loadUser } from '../account/loadUser';
 import { loadUsage } from '../plans/usage';
 import { decodeCursor, encodeCursor, getMembershipKey } from './cursor';
 import type { Cursor } from './cursor';
+import { readPage } from './page';
+import type { PullScope } from './page';
 import { toSyncRecord } from './recordRepository';
 import { findMissingRevisions, getCheckpoint, loadStreamHeads } from './revisions';
-import type { StreamPosition } from './revisions';
-
-const PAGE_SIZE = 500;
-
-interface PullScope {
-  db: Queryable;
-  user: User;
-  heads: StreamPosition[];
-}
 
 async function findResetReason(
   { db, user, heads }: PullScope,
@@ -38,49 +27,7 @@ async function findResetReason(
   return hasMemberLeft || cursor.membership !== getMembershipKey(user) ? 'membership' : null;
 }
 
-function readStream(
-  { db, user }: PullScope,
-  head: StreamPosition,
-  afterVersion: number,
-  maxCount: number,
-): Promise<RecordRow[]> {
-  const teamFilter =
-    head.ownerId !== user.id && user.teamId ? eq(records.teamId, user.teamId) : undefined;
-  return db
-    .select()
-    .from(records)
-    .where(
-      and(
-        eq(records.ownerId, head.ownerId),
-        gt(records.version, afterVersion),
-        lte(records.version, head.version),
-        teamFilter,
-      ),
-    )
-    .orderBy(records.version)
-    .limit(maxCount);
-}
-
-async function readPage(
-  scope: PullScope,
-  startPositions: StreamPosition[],
-): Promise<{ rows: RecordRow[]; positions: StreamPosition[] }> {
-  const rows: RecordRow[] = [];
-  const positions: StreamPosition[] = [];
-  for (const head of scope.heads) {
-    let version = startPositions.find(position => position.ownerId === head.ownerId)?.version ?? 0;
-    const remainingCount = PAGE_SIZE - rows.length;
-    if (version < head.version && remainingCount > 0) {
-      const streamRows = await readStream(scope, head, version, remainingCount);
-      rows.push(...streamRows);
-      version = streamRows[remainingCount - 1]?.version ?? head.version;
-    }
-    positions.push({ ...head, version });
-  }
-  return { rows, positions };
-}
-
-/** Needs no lock: a write that commits after the heads are read has a version beyond them. */
+/** Needs no lock: a write that commits later has a version beyond every position returned. */
 export async function pullRecords(
   context: AppContext,
   userId: string,
@@ -95,13 +42,16 @@ export async function pullRecords(
   ]);
   const scope = { db, user, heads };
   const reset = await findResetReason(scope, cursor, request.checkpoint);
-  const { rows, positions } = await readPage(scope, cursor && !reset ? cursor.positions : []);
+  const { rows, positions, isFull } = await readPage(
+    scope,
+    cursor && !reset ? cursor.positions : [],
+  );
   return {
     records: rows.map(row => toSyncRecord(user, row)),
     cursor: encodeCursor({ membership: getMembershipKey(user), positions }),
-    more: rows.length === PAGE_SIZE,
+    more: isFull,
     reset,
-    checkpoint: getCheckpoint(user, heads),
+    checkpoint: getCheckpoint(user, positions),
     account: { user, usage },
   };
 }

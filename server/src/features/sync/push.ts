@@ -12,41 +12,40 @@ import type { RecordHandlers } from './recordHandler';
 import { findRecords, toSyncRecord } from './recordRepository';
 import { findMissingRevisions, getCheckpoint, loadStreamHeads } from './revisions';
 
-/** Runs in a savepoint, so a refusal leaves nothing behind and the change can be sent again. */
+interface PushScope {
+  account: LockedAccount;
+  areaHandlers: RecordHandlers[];
+  logger: AppContext['logger'];
+}
+
+function toRefusal({ id }: Change, { code, message, details }: HttpError): ChangeResult {
+  return { id, outcome: 'refused', code, message, ...details };
+}
+
+/** Runs in a savepoint, so a failure leaves nothing behind and affects no other change. */
 async function attemptChange(
-  account: LockedAccount,
-  areaHandlers: RecordHandlers[],
+  { account, areaHandlers, logger }: PushScope,
   change: Change,
 ): Promise<ChangeResult> {
-  const handlers = areaHandlers.flatMap(area => area[change.entity] ?? []);
+  const { id, entity } = change;
+  const handlers = areaHandlers.flatMap(area => area[entity] ?? []);
   try {
     return await account.transaction.transaction(async transaction => {
-      const result = {
-        id: change.id,
-        ...(await applyChange({ ...account, transaction }, handlers, change)),
-      };
-      await transaction
-        .insert(appliedChanges)
-        .values({ userId: account.user.id, id: change.id, result });
+      const result = { id, ...(await applyChange({ ...account, transaction }, handlers, change)) };
+      // An edit of a deleted record had no effect, and can still apply if the record is undeleted.
+      if (result.code !== 'record_deleted')
+        await transaction.insert(appliedChanges).values({ userId: account.user.id, id, result });
       return result;
     });
   } catch (error) {
-    if (!(error instanceof HttpError)) throw error;
-    return {
-      id: change.id,
-      outcome: 'refused',
-      code: error.code,
-      message: error.message,
-      ...error.details,
-    };
+    if (error instanceof HttpError) return toRefusal(change, error);
+    logger.error({ err: error, entity }, 'Change failed');
+    return toRefusal(change, new HttpError(500, 'internal', 'Internal server error'));
   }
 }
 
-async function applyChanges(
-  account: LockedAccount,
-  areaHandlers: RecordHandlers[],
-  changes: Change[],
-): Promise<ChangeResult[]> {
+async function applyChanges(scope: PushScope, changes: Change[]): Promise<ChangeResult[]> {
+  const { account } = scope;
   const earlierRows = await account.transaction
     .select()
     .from(appliedChanges)
@@ -67,7 +66,7 @@ async function applyChanges(
     let result = knownResults.get(change.id);
     result ??= refusedRecordIds.has(change.recordId)
       ? { id: change.id, outcome: 'refused', code: 'earlier_change_refused' }
-      : await attemptChange(account, areaHandlers, change);
+      : await attemptChange(scope, change);
     if (result.outcome === 'refused') refusedRecordIds.add(change.recordId);
     knownResults.set(change.id, result);
     results.push(result);
@@ -87,7 +86,8 @@ export function pushChanges(
       throw new HttpError(409, 'pull_required', 'The checkpoint is unknown; pull before pushing');
     }
     const now = context.getNow();
-    const results = await applyChanges({ transaction, user, now }, areaHandlers, changes);
+    const account = { transaction, user, now };
+    const results = await applyChanges({ account, areaHandlers, logger: context.logger }, changes);
     const rows = await findRecords(
       transaction,
       changes.map(change => change.recordId),

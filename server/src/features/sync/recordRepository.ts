@@ -77,6 +77,7 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
   };
   const values = {
     fields,
+    fieldsLength: JSON.stringify(fields).length,
     referencedIds,
     deleted,
     updatedAt: now,
