@@ -78,6 +78,7 @@ CREATE TABLE "records" (
 	"entity" text NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
+	"fields_length" integer NOT NULL,
 	"referenced_ids" uuid[] NOT NULL,
 	"deleted" boolean NOT NULL,
 	"team_id" uuid,

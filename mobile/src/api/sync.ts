@@ -1,4 +1,9 @@
-import { pullResponseSchema, pushResponseSchema, revisionListSchema } from '@vencejo/core';
+import {
+  MAX_REVISIONS_PER_REQUEST,
+  pullResponseSchema,
+  pushResponseSchema,
+  revisionListSchema,
+} from '@vencejo/core';
 import type { PullRequest, PullResponse, PushRequest, PushResponse } from '@vencejo/core';
 import type { ApiClient } from './client';
 
@@ -39,12 +44,16 @@ export async function findMissingRevisions(
   revisions: string[],
   signal: AbortSignal,
 ): Promise<string[]> {
-  const body = await api.requestJson(revisionListSchema, {
-    method: 'POST',
-    url: '/sync/missing-revisions',
-    data: { revisions },
-    signal,
-    timeout: SYNC_TIMEOUT_MS,
-  });
-  return body.revisions;
+  const missingRevisions: string[][] = [];
+  for (let offset = 0; offset < revisions.length; offset += MAX_REVISIONS_PER_REQUEST) {
+    const body = await api.requestJson(revisionListSchema, {
+      method: 'POST',
+      url: '/sync/missing-revisions',
+      data: { revisions: revisions.slice(offset, offset + MAX_REVISIONS_PER_REQUEST) },
+      signal,
+      timeout: SYNC_TIMEOUT_MS,
+    });
+    missingRevisions.push(body.revisions);
+  }
+  return missingRevisions.flat();
 }

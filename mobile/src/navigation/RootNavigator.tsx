@@ -1,10 +1,11 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { createQueryClient } from '../api/queryClient';
 import { FailureScreen, Logo } from '../components/common';
 import { Stack } from '../components/ui';
+import { DeviceContext, useDevice } from '../device';
 import { AirspaceProvider } from '../features/airspace';
 import { AttachmentsProvider } from '../features/attachments';
 import { usePlanActivation } from '../features/plans';
@@ -35,16 +36,21 @@ function AccountNavigator(): ReactNode {
 /** Everything below is created for one account and discarded when its session ends. */
 function AccountScope({ account }: { account: ActiveAccount }): ReactNode {
   const [queryClient] = useState(createQueryClient);
+  const device = useDevice();
+  const { storage, files } = account.sessionStorage;
+  const sessionDevice = useMemo(() => ({ ...device, storage, files }), [device, storage, files]);
   useAutoSync(account);
   return (
     <ActiveAccountContext value={account}>
-      <QueryClientProvider client={queryClient}>
-        <AirspaceProvider>
-          <AttachmentsProvider>
-            <AccountNavigator />
-          </AttachmentsProvider>
-        </AirspaceProvider>
-      </QueryClientProvider>
+      <DeviceContext value={sessionDevice}>
+        <QueryClientProvider client={queryClient}>
+          <AirspaceProvider>
+            <AttachmentsProvider>
+              <AccountNavigator />
+            </AttachmentsProvider>
+          </AirspaceProvider>
+        </QueryClientProvider>
+      </DeviceContext>
     </ActiveAccountContext>
   );
 }

@@ -6,10 +6,11 @@ import { revokeSession } from '../api/auth';
 import { createApiClient } from '../api/client';
 import type { ApiClient } from '../api/client';
 import type { Device } from '../device/types';
-import { getAccountPath } from '../store/accountStorage';
-import { clearAccountData } from '../store/persistence';
 import { RecordStore } from '../store/RecordStore';
 import { SyncEngine } from '../sync/SyncEngine';
+import { clearAccountData } from './clearAccountData';
+import { createSessionStorage } from './sessionStorage';
+import type { SessionStorage } from './sessionStorage';
 
 /** Names the user that the keychain's token belongs to. Without it, the token is ignored. */
 const SESSION_USER_KEY = 'session/user';
@@ -21,6 +22,7 @@ export interface ActiveAccount {
   api: ApiClient;
   store: RecordStore;
   sync: SyncEngine;
+  sessionStorage: SessionStorage;
 }
 
 export type SessionState =
@@ -59,6 +61,8 @@ export class SessionManager {
 
   signIn(session: Session): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      const previousAccount = this.getActiveAccount();
+      if (previousAccount) await this.closeAccount(previousAccount);
       // In this order, an interruption cannot pair one account's token with another's records.
       await this.device.storage.removeItem(SESSION_USER_KEY);
       await this.device.secureStore.setToken(session.token);
@@ -73,14 +77,19 @@ export class SessionManager {
     { discardLocalWork }: { discardLocalWork: boolean },
   ): Promise<void> {
     return this.mutex.runExclusive(async () => {
+      const activeAccount = this.getActiveAccount();
+      // `account` may have expired already, and a later session must outlive it.
+      if (activeAccount && activeAccount !== account) return;
       await this.closeAccount(account);
       // Offline, the token is only forgotten, and the server expires it.
       revokeSession(account.api).catch(() => undefined);
-      const { userId, state } = account.store;
-      const keptEntries = discardLocalWork ? [] : state.getState().unsyncedEntries;
-      await clearAccountData(this.device.storage, userId, keptEntries);
-      if (discardLocalWork) await this.device.files.remove(getAccountPath(userId));
+      await clearAccountData(this.device, account.store, { discardLocalWork });
     });
+  }
+
+  private getActiveAccount(): ActiveAccount | undefined {
+    const state = this.state.getState();
+    return state.status === 'signedIn' ? state.account : undefined;
   }
 
   private async openAccount({ token, user }: Session): Promise<void> {
@@ -90,15 +99,18 @@ export class SessionManager {
       onUnauthenticated: () => void this.expireSession(account, user.email),
     });
     const store = await RecordStore.open(this.device, user);
-    const account: ActiveAccount = { api, store, sync: new SyncEngine(api, store) };
+    const account: ActiveAccount = {
+      api,
+      store,
+      sync: new SyncEngine(api, store),
+      sessionStorage: createSessionStorage(this.device),
+    };
     this.state.setState({ status: 'signedIn', account }, true);
   }
 
   private expireSession(account: ActiveAccount, email: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const state = this.state.getState();
-      if (state.status === 'signedIn' && state.account === account)
-        await this.closeAccount(account, email);
+      if (this.getActiveAccount() === account) await this.closeAccount(account, email);
     });
   }
 
@@ -108,5 +120,6 @@ export class SessionManager {
     this.state.setState({ status: 'signedOut', expiredEmail }, true);
     await account.sync.stop();
     await account.store.close();
+    await account.sessionStorage.close();
   }
 }

@@ -1,4 +1,4 @@
-import { ENTITIES, getReferencedIds, isSameValue, REFERENCES } from '@vencejo/core';
+import { ENTITIES, getReferencedIds, isSameValue, listEntitiesByDeleteRule } from '@vencejo/core';
 import type { Entity, EntityRecord, Fields } from '@vencejo/core';
 
 type AnyRecord = Fields & { id: string };
@@ -34,7 +34,7 @@ export class RecordIndex {
 
   /** The ids of the records that are deleted together with record `id`. */
   findCascadingIds(id: string): string[] {
-    return ENTITIES.filter(entity => REFERENCES[entity]?.onDelete === 'cascade').flatMap(entity =>
+    return listEntitiesByDeleteRule('cascade').flatMap(entity =>
       this.listRecords(entity)
         .filter(record => getReferencedIds(entity, record).includes(id))
         .map(record => record.id),

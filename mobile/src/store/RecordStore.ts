@@ -1,11 +1,17 @@
-import { diffFields, ENTITY_SCHEMAS, getUsageMonth, setOwnerField } from '@vencejo/core';
+import {
+  clearStalePlanResults,
+  diffFields,
+  ENTITY_SCHEMAS,
+  getUsageMonth,
+  setOwnerField,
+} from '@vencejo/core';
 import type {
   Account,
-  Change,
   Entity,
   EntityFields,
   EntityInput,
   EntityRecord,
+  Fields,
   User,
 } from '@vencejo/core';
 import { Mutex } from 'async-mutex';
@@ -13,7 +19,7 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/types';
 import { createEntry, enqueueChange, getLocalFields, hasLocalWork } from './entry';
-import type { QueuedChange, RecordEntry } from './entry';
+import type { ChangeContent, QueuedChange, RecordEntry } from './entry';
 import { loadAccountData, saveAccountData } from './persistence';
 import type { SyncMetadata } from './persistence';
 import { RecordIndex } from './RecordIndex';
@@ -24,6 +30,8 @@ export type RecordPatch<E extends Entity> = Partial<EntityFields<E>>;
 export interface StoreState extends SyncMetadata {
   /** The entries with queued changes or a lost edit. */
   unsyncedEntries: RecordEntry[];
+  /** Grows whenever a change is queued. */
+  lastSequence: number;
 }
 
 export interface StoreUpdate {
@@ -55,10 +63,7 @@ export class RecordStore {
   ) {
     this.userId = metadata.account.user.id;
     entries.forEach(entry => this.indexEntry(entry));
-    this.state = createStore(() => ({
-      ...metadata,
-      unsyncedEntries: [...this.unsyncedEntries.values()],
-    }));
+    this.state = createStore(() => ({ ...metadata, ...this.getQueueState() }));
   }
 
   static async open(device: StoreDevice, user: User): Promise<RecordStore> {
@@ -95,16 +100,19 @@ export class RecordStore {
     return (this.entries.get(id)?.server?.ownerId ?? this.userId) === this.userId;
   }
 
-  /** Validates and queues a new record, and resolves to its id. */
+  /** Validates and queues a new record, and resolves to its id. If `id` exists, `input` edits it. */
   async createRecord<E extends Entity>(
     entity: E,
     input: EntityInput<E>,
-    id = this.device.createId(),
+    id = this.createId(),
   ): Promise<string> {
-    const fields = ENTITY_SCHEMAS[entity].parse(setOwnerField(entity, input, this.userId));
     await this.write(() => {
       const entry = this.entries.get(id) ?? createEntry(entity, id);
-      return { entries: [enqueueChange(entry, this.createChange(entry, { op: 'put', fields }))] };
+      const record = this.getRecord(entity, id);
+      if (record) return this.queueEdit(entry, record, input);
+      const fields = ENTITY_SCHEMAS[entity].parse(setOwnerField(entity, input, this.userId));
+      const undelete = this.entries.has(id) || undefined;
+      return { entries: [this.queueChange(entry, { op: 'put', fields, undelete })] };
     });
     return id;
   }
@@ -119,39 +127,33 @@ export class RecordStore {
       const entry = this.entries.get(id);
       const record = this.getRecord(entity, id);
       if (!entry || !record) throw new Error(`Cannot update ${entity} ${id}: it does not exist`);
-      const patchFields = typeof patch === 'function' ? patch(record) : patch;
-      const diff = diffFields(
-        entity,
-        record,
-        ENTITY_SCHEMAS[entity].parse({ ...record, ...patchFields }),
-      );
-      return {
-        entries: diff
-          ? [enqueueChange(entry, this.createChange(entry, { op: 'put', ...diff }))]
-          : [],
-      };
+      return this.queueEdit(entry, record, typeof patch === 'function' ? patch(record) : patch);
     });
   }
 
   /** Queues the deletion of a record and of the account's own records that belong to it. */
   deleteRecord(id: string): Promise<void> {
     return this.write(() => {
-      const ownChildIds = this.index
+      const entry = this.entries.get(id);
+      if (!entry) return { entries: [] };
+      const deletion = this.queueChange(entry, { op: 'delete', fields: {} });
+      const childDeletions = this.index
         .findCascadingIds(id)
-        .filter(childId => this.isOwnRecord(childId));
-      const entries = [id, ...ownChildIds].flatMap(deletedId => this.entries.get(deletedId) ?? []);
-      return {
-        entries: entries.map(entry =>
-          enqueueChange(entry, this.createChange(entry, { op: 'delete', fields: {} })),
-        ),
-      };
+        .filter(childId => this.isOwnRecord(childId))
+        .flatMap(childId => this.entries.get(childId) ?? [])
+        .map(child => this.queueChange(child, { op: 'delete', fields: {}, cascadeParentId: id }));
+      return { entries: [deletion, ...childDeletions] };
     });
   }
 
-  createChange(entry: RecordEntry, content: Pick<Change, 'op' | 'fields' | 'base'>): QueuedChange {
+  createId(): string {
+    return this.device.createId();
+  }
+
+  createChange(entry: RecordEntry, content: ChangeContent): QueuedChange {
     this.lastSequence += 1;
     return {
-      id: this.device.createId(),
+      id: this.createId(),
       entity: entry.entity,
       recordId: entry.id,
       sequence: this.lastSequence,
@@ -170,8 +172,23 @@ export class RecordStore {
       const metadata = update.metadata && { account, cursor, checkpoint, ...update.metadata };
       await saveAccountData(this.device.storage, this.userId, update.entries, metadata);
       update.entries.forEach(entry => this.indexEntry(entry));
-      this.state.setState({ ...metadata, unsyncedEntries: [...this.unsyncedEntries.values()] });
+      this.state.setState({ ...metadata, ...this.getQueueState() });
     });
+  }
+
+  private queueChange(entry: RecordEntry, content: ChangeContent): RecordEntry {
+    return enqueueChange(entry, this.createChange(entry, content));
+  }
+
+  private queueEdit(entry: RecordEntry, record: Fields, patch: Fields): StoreUpdate {
+    const { entity } = entry;
+    const fields = entity === 'flight' ? clearStalePlanResults(record, patch) : patch;
+    const diff = diffFields(entity, record, ENTITY_SCHEMAS[entity].parse({ ...record, ...fields }));
+    return { entries: diff ? [this.queueChange(entry, { op: 'put', ...diff })] : [] };
+  }
+
+  private getQueueState(): Omit<StoreState, keyof SyncMetadata> {
+    return { unsyncedEntries: [...this.unsyncedEntries.values()], lastSequence: this.lastSequence };
   }
 
   private indexEntry(entry: RecordEntry): void {

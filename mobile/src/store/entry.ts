@@ -1,3 +1,4 @@
+import { getReferencedIds, REFERENCES } from '@vencejo/core';
 import type { Change, ChangeResult, Entity, Fields, SyncRecord } from '@vencejo/core';
 
 export interface QueuedChange extends Change {
@@ -5,13 +6,22 @@ export interface QueuedChange extends Change {
   sequence: number;
   /** The server's refusal. A held change is not sent again until it is released. */
   hold: ChangeResult | null;
+  /** Set on a deletion that follows from the deletion of record `cascadeParentId`. */
+  cascadeParentId?: string;
 }
+
+export type ChangeContent = Pick<
+  QueuedChange,
+  'op' | 'fields' | 'base' | 'undelete' | 'cascadeParentId'
+>;
 
 /** Local values that lost to the server's, kept until the user reapplies or discards them. */
 export interface LostEdit {
   fields: Fields;
-  /** The record was deleted elsewhere, and `fields` is the whole local copy. */
-  isRecordDeleted: boolean;
+  /** The values that `fields` replaced. */
+  base: Fields;
+  /** The whole local copy, if the record was deleted elsewhere. */
+  deletedCopy: Fields | null;
 }
 
 /** Everything stored for one record. It is one storage value, so an edit and its queue entry are atomic. */
@@ -20,7 +30,7 @@ export interface RecordEntry {
   id: string;
   /** The last copy received from the server. */
   server: SyncRecord | null;
-  /** Unacknowledged changes, oldest first. Only the first can be held. */
+  /** Unacknowledged changes, oldest first. A held change is always the only one. */
   queue: QueuedChange[];
   lostEdit: LostEdit | null;
 }
@@ -43,6 +53,24 @@ export function getLocalFields(entry: RecordEntry): Fields | null {
   return fields;
 }
 
+/** The local fields, or else the copy kept when the record was deleted elsewhere. */
+export function getLastKnownFields(entry: RecordEntry): Fields | null {
+  return getLocalFields(entry) ?? entry.lostEdit?.deletedCopy ?? null;
+}
+
+export function getParentIds(entry: RecordEntry): string[] {
+  return getReferencedIds(entry.entity, getLastKnownFields(entry) ?? {});
+}
+
+/** The record whose deletion also deletes this one. */
+export function getCascadeParentId(entry: RecordEntry): string | undefined {
+  return REFERENCES[entry.entity]?.onDelete === 'cascade' ? getParentIds(entry)[0] : undefined;
+}
+
+export function toTombstone(record: SyncRecord): SyncRecord {
+  return { ...record, deleted: true, fields: {} };
+}
+
 export function getHold(entry: RecordEntry): ChangeResult | null {
   return entry.queue[0]?.hold ?? null;
 }
@@ -52,18 +80,24 @@ export function hasLocalWork(entry: RecordEntry): boolean {
   return entry.queue.length > 0 || entry.lostEdit !== null;
 }
 
-/** Combines `changes` into one, with the id and sequence of the last. */
-function squashChanges(changes: QueuedChange[], last: QueuedChange): QueuedChange {
-  if (last.op === 'delete') return last;
-  const puts = [...changes, last].filter(change => change.op === 'put');
-  const isCreation = puts.some(change => change.base === undefined);
+/** The latest value and the earliest base of each field that `edits` name. */
+export function combineEdits(edits: Pick<Change, 'fields' | 'base'>[]): {
+  fields: Fields;
+  base: Fields;
+} {
   return {
-    ...last,
-    fields: puts.reduce<Fields>((fields, change) => ({ ...fields, ...change.fields }), {}),
-    base: isCreation
-      ? undefined
-      : puts.reduce<Fields>((base, change) => ({ ...change.base, ...base }), {}),
+    fields: edits.reduce<Fields>((fields, edit) => ({ ...fields, ...edit.fields }), {}),
+    base: edits.reduce<Fields>((base, edit) => ({ ...edit.base, ...base }), {}),
   };
+}
+
+/** Combines `earlierChanges` and `last` into one change, with the id and sequence of `last`. */
+function squashChanges(earlierChanges: QueuedChange[], last: QueuedChange): QueuedChange {
+  if (last.op === 'delete') return last;
+  const puts = [...earlierChanges, last].filter(change => change.op === 'put');
+  const { fields, base } = combineEdits(puts);
+  const creation = puts.find(change => change.base === undefined);
+  return { ...last, fields, base: creation ? undefined : base, undelete: creation?.undelete };
 }
 
 /**

@@ -1,7 +1,6 @@
 import type { Account } from '@vencejo/core';
 import type { KeyValueStorage } from '../device/types';
 import { getAccountPath } from './accountStorage';
-import { hasLocalWork } from './entry';
 import type { RecordEntry } from './entry';
 
 const FORMAT_VERSION = 1;
@@ -59,16 +58,16 @@ export function saveAccountData(
   return storage.setMany(values);
 }
 
-/** Removes the account's storage keys, except for those of `entries` that hold local work. */
-export async function clearAccountData(
+/** Removes the account's storage keys, except for those of `keptEntries`. */
+export async function removeAccountKeys(
   storage: KeyValueStorage,
   userId: string,
-  entries: RecordEntry[],
+  keptEntries: RecordEntry[],
 ): Promise<void> {
-  const keptKeys = new Set(
-    entries.filter(hasLocalWork).map(entry => getEntryKey(userId, entry.id)),
-  );
+  const keptKeys = new Set(keptEntries.map(entry => getEntryKey(userId, entry.id)));
   if (keptKeys.size > 0) keptKeys.add(getFormatKey(userId));
+  // The cursor goes first: if it outlived the records, no pull would deliver them again.
+  await storage.removeItem(getMetadataKey(userId));
   const keys = await storage.getAllKeys();
   await storage.removeMany(
     keys.filter(key => key.startsWith(getAccountPath(userId)) && !keptKeys.has(key)),

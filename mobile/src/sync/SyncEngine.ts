@@ -3,14 +3,17 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { hasErrorCode } from '../api/errors';
 import type { RecordStore } from '../store/RecordStore';
-import { releaseResolvedHolds } from './holds';
+import { writeEntries } from './EntryBatch';
+import { releaseResolvedHolds, releaseTransientHolds } from './holds';
 import { listSendableChanges } from './outbox';
-import { pullChanges } from './pull';
+import { hasUnreconciledEntries, pullChanges } from './pull';
 import { pushQueue } from './push';
 import type { SyncScope } from './scope';
+import { resolveDeletedCopies } from './undelete';
 
 /** Each round can release one more level of a chain such as drone, flight, checklist. */
 const MAX_ROUND_COUNT = 5;
+const TRANSIENT_RETRY_INTERVAL_MS = 30_000;
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -29,6 +32,7 @@ export class SyncEngine {
   private readonly controller = new AbortController();
   private readonly mutex = new Mutex();
   private readonly scope: SyncScope;
+  private lastTransientRetryAtMs = 0;
   private waitingRun: Promise<boolean> | null = null;
 
   constructor(api: ApiClient, store: RecordStore) {
@@ -44,11 +48,6 @@ export class SyncEngine {
     return this.waitingRun;
   }
 
-  /** Runs `task` while no request is in flight. */
-  runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(task);
-  }
-
   hasSendableChanges(): boolean {
     return listSendableChanges(this.scope.store.state.getState().unsyncedEntries).length > 0;
   }
@@ -61,6 +60,9 @@ export class SyncEngine {
   private async runAndReport(): Promise<boolean> {
     this.status.setState({ isSyncing: true });
     try {
+      await this.retryTransientHolds();
+      // Entries kept from an earlier session may predate a restore or a change of team.
+      if (hasUnreconciledEntries(this.scope.store)) await pullChanges(this.scope);
       for (let round = 0; round < MAX_ROUND_COUNT; round++) {
         await this.runRound();
         if (!this.hasSendableChanges()) break;
@@ -73,14 +75,21 @@ export class SyncEngine {
     }
   }
 
+  private async retryTransientHolds(): Promise<void> {
+    if (Date.now() - this.lastTransientRetryAtMs < TRANSIENT_RETRY_INTERVAL_MS) return;
+    this.lastTransientRetryAtMs = Date.now();
+    await writeEntries(this.scope.store, releaseTransientHolds);
+  }
+
+  /** Pulls even if the push fails, so that no queued change can keep other phones' edits out. */
   private async runRound(): Promise<void> {
-    try {
-      await pushQueue(this.scope);
-    } catch (error) {
-      // The server was restored from a backup: the pull queues what it lacks for the next round.
-      if (!hasErrorCode(error, 'pull_required')) throw error;
-    }
+    const pushError = await pushQueue(this.scope).catch((error: unknown) => error);
     await pullChanges(this.scope);
-    await releaseResolvedHolds(this.scope.store);
+    await writeEntries(this.scope.store, batch => {
+      resolveDeletedCopies(batch);
+      releaseResolvedHolds(batch);
+    });
+    // After `pull_required`, the pull has queued what the restored server lacks for the next round.
+    if (pushError && !hasErrorCode(pushError, 'pull_required')) throw pushError;
   }
 }

@@ -1,28 +1,39 @@
-import { getReferencedIds, PLAN_LIMITS } from '@vencejo/core';
-import { getServerFields, releaseHold } from '../store/entry';
+import { PLAN_LIMITS } from '@vencejo/core';
+import type { ChangeResult } from '@vencejo/core';
+import { getHold, getParentIds, getServerFields, releaseHold } from '../store/entry';
 import type { RecordEntry } from '../store/entry';
-import type { RecordStore } from '../store/RecordStore';
+import type { EntryBatch } from './EntryBatch';
 
-function isHoldResolved(store: RecordStore, entry: RecordEntry): boolean {
-  const [change] = entry.queue;
-  if (change?.hold?.limit) {
-    const { user, usage } = store.state.getState().account;
-    const max = PLAN_LIMITS[user.plan][change.hold.limit];
-    return max === null || usage.used[change.hold.limit] < max;
+function isHoldResolved(batch: EntryBatch, entry: RecordEntry): boolean {
+  const hold = getHold(entry);
+  if (!hold) return false;
+  if (hold.limit) {
+    const { user, usage } = batch.store.state.getState().account;
+    const max = PLAN_LIMITS[user.plan][hold.limit];
+    const used = usage.used[hold.limit];
+    // Storage can have room and still too little, so the room must have changed since the refusal.
+    return max === null || (used < max && (used !== hold.used || max !== hold.max));
   }
-  if (change?.hold?.code !== 'missing_reference') return false;
-  return getReferencedIds(entry.entity, change.fields).every(id => {
-    const parent = store.getEntry(id);
-    return parent !== undefined && getServerFields(parent) !== null;
+  const parents = getParentIds(entry).map(id => {
+    const parent = batch.getEntry(id);
+    return parent ? getServerFields(parent) : null;
   });
+  if (hold.code === 'drone_retired') return parents.every(drone => drone?.status === 'active');
+  return hold.code === 'missing_reference' && !parents.includes(null);
 }
 
-/** Releases the changes held by a plan limit that now has room, or by a reference that now exists. */
-export function releaseResolvedHolds(store: RecordStore): Promise<void> {
-  return store.write(() => {
-    const { unsyncedEntries } = store.state.getState();
-    return {
-      entries: unsyncedEntries.filter(entry => isHoldResolved(store, entry)).map(releaseHold),
-    };
-  });
+/** Releases the changes held by a plan limit that now has room, or by a record that is now usable. */
+export function releaseResolvedHolds(batch: EntryBatch): void {
+  for (const entry of batch.listUnsyncedEntries())
+    if (isHoldResolved(batch, entry)) batch.setEntry(releaseHold(entry));
+}
+
+/** Whether the server failed on the change, as opposed to refusing it by a rule. */
+export function isTransientHold(hold: ChangeResult | null): boolean {
+  return hold?.code === 'internal' || hold?.code === 'invalid_response';
+}
+
+export function releaseTransientHolds(batch: EntryBatch): void {
+  for (const entry of batch.listUnsyncedEntries())
+    if (isTransientHold(getHold(entry))) batch.setEntry(releaseHold(entry));
 }

@@ -3,7 +3,6 @@ import type { Change } from '@vencejo/core';
 import { getServerFields } from '../store/entry';
 import type { QueuedChange, RecordEntry } from '../store/entry';
 
-const MAX_BATCH_COUNT = 100;
 const MAX_BATCH_LENGTH = 500_000;
 
 /** Whether `change` must wait for the queue of `parent`, a record that it refers to. */
@@ -13,17 +12,14 @@ function dependsOnParent(
   blockedIds: Set<string>,
 ): boolean {
   // A cascaded deletion waits for its parent's, which the server may refuse.
-  if (change.op === 'delete')
-    return parent.queue.some(({ op, sequence }) => op === 'delete' && sequence < change.sequence);
+  if (change.op === 'delete') return parent.queue.some(({ op }) => op === 'delete');
   const [creation] = parent.queue;
   if (getServerFields(parent) || !creation) return false;
   return blockedIds.has(parent.id) || creation.sequence > change.sequence;
 }
 
-function getParentIds(entry: RecordEntry, change: QueuedChange): string[] {
-  const fields =
-    change.op === 'put' ? change.fields : (getServerFields(entry) ?? entry.queue[0]?.fields);
-  return getReferencedIds(entry.entity, fields ?? {});
+function getDependencyIds({ entity, fields, cascadeParentId }: QueuedChange): string[] {
+  return cascadeParentId ? [cascadeParentId] : getReferencedIds(entity, fields);
 }
 
 /** The queued changes in the order made, without those that are held or depend on a held one. */
@@ -36,7 +32,7 @@ export function listSendableChanges(unsyncedEntries: RecordEntry[]): QueuedChang
   const sendable: QueuedChange[] = [];
 
   for (const { entry, change } of queue) {
-    const parents = getParentIds(entry, change).flatMap(id => entriesById.get(id) ?? []);
+    const parents = getDependencyIds(change).flatMap(id => entriesById.get(id) ?? []);
     if (change.hold || parents.some(parent => dependsOnParent(change, parent, blockedIds)))
       blockedIds.add(entry.id);
     if (!blockedIds.has(entry.id)) sendable.push(change);
@@ -44,13 +40,14 @@ export function listSendableChanges(unsyncedEntries: RecordEntry[]): QueuedChang
   return sendable;
 }
 
-export function selectNextBatch(unsyncedEntries: RecordEntry[]): Change[] {
+export function selectNextBatch(unsyncedEntries: RecordEntry[], maxCount: number): Change[] {
   const batch: Change[] = [];
   let batchLength = 0;
-  for (const { sequence, hold, ...change } of listSendableChanges(unsyncedEntries)) {
+  for (const { sequence, hold, cascadeParentId, ...change } of listSendableChanges(
+    unsyncedEntries,
+  )) {
     batchLength += JSON.stringify(change).length;
-    if (batch.length === MAX_BATCH_COUNT || (batch.length > 0 && batchLength > MAX_BATCH_LENGTH))
-      break;
+    if (batch.length === maxCount || (batch.length > 0 && batchLength > MAX_BATCH_LENGTH)) break;
     batch.push(change);
   }
   return batch;

@@ -1,43 +1,53 @@
 import { isSameValue } from '@vencejo/core';
 import type { PullResponse, SyncRecord } from '@vencejo/core';
 import { findMissingRevisions, pullRecords } from '../api/sync';
-import { createEntry } from '../store/entry';
-import type { RecordEntry } from '../store/entry';
+import { toTombstone } from '../store/entry';
 import type { SyncMetadata } from '../store/persistence';
 import type { RecordStore } from '../store/RecordStore';
-import { applyServerRecord } from './reconcile';
-import { replayLostRecord } from './restore';
+import { writeEntries } from './EntryBatch';
+import type { EntryBatch } from './EntryBatch';
+import { applyServerRecords } from './reconcile';
+import { canReplayRecord, replayLostRecord } from './restore';
 import type { SyncScope } from './scope';
+
+type RecordsById = Map<string, SyncRecord>;
 
 function pickMetadata({ account, cursor, checkpoint }: SyncMetadata): SyncMetadata {
   return { account, cursor, checkpoint };
 }
 
-function reconcileRecord(store: RecordStore, record: SyncRecord): RecordEntry {
-  return applyServerRecord(
-    store.getEntry(record.id) ?? createEntry(record.entity, record.id),
-    record,
-  );
+/** Whether the store has server copies that no cursor covers, as it does after a sign-out. */
+export function hasUnreconciledEntries(store: RecordStore): boolean {
+  return !store.state.getState().cursor && store.listEntries().some(entry => entry.server);
 }
 
-function reconcileFullPull(
-  store: RecordStore,
-  records: Map<string, SyncRecord>,
-  lostRevisions: Set<string>,
-): RecordEntry[] {
-  const entries = new Map([...records].map(([id, record]) => [id, reconcileRecord(store, record)]));
-  for (const entry of store.listEntries()) {
-    if (!entry.server) continue;
-    const current = records.get(entry.id) ?? null;
-    if (lostRevisions.has(entry.server.revision))
-      entries.set(entry.id, replayLostRecord(store, entry, entry.server, current));
-    else if (!current) entries.set(entry.id, applyServerRecord(entry, null));
+/** A record that a full pull lacks is out of the account's reach, unless a restore lost it. */
+function applyFullPull(batch: EntryBatch, records: RecordsById, lostRevisions: Set<string>): void {
+  const acceptedRecords = new Map(records);
+  for (const entry of batch.store.listEntries()) {
+    const { id, server } = entry;
+    if (!server) continue;
+    const replayed =
+      lostRevisions.has(server.revision) &&
+      replayLostRecord(batch.store, entry, server, records.get(id));
+    if (replayed) batch.setEntry(replayed);
+    else if (!records.has(id)) acceptedRecords.set(id, toTombstone(server));
   }
-  return [...entries.values()];
+  applyServerRecords(batch, [...acceptedRecords.values()]);
 }
 
-/** Stores nothing until every page has arrived, so an interrupted reset starts again. */
-async function completeReset(
+/** The revisions that the phone holds and the server has either superseded or lost. */
+function listReplacedRevisions(store: RecordStore, records: RecordsById): string[] {
+  return store
+    .listEntries()
+    .filter(entry => canReplayRecord(store, entry, records.get(entry.id)))
+    .flatMap(({ server }) => server ?? [])
+    .filter(({ id, revision }) => revision !== records.get(id)?.revision)
+    .map(record => record.revision);
+}
+
+/** Stores nothing until every page has arrived, so an interrupted full pull starts again. */
+async function completeFullPull(
   { api, store, signal }: SyncScope,
   firstPage: PullResponse,
 ): Promise<void> {
@@ -48,19 +58,16 @@ async function completeReset(
     if (page.reset) records.clear();
     for (const record of page.records) records.set(record.id, record);
   }
-  const replacedRevisions = store
-    .listEntries()
-    .flatMap(({ server }) => server ?? [])
-    .filter(
-      ({ id, ownerId, revision }) =>
-        ownerId === store.userId && revision !== records.get(id)?.revision,
-    )
-    .map(record => record.revision);
-  const lostRevisions = new Set(await findMissingRevisions(api, replacedRevisions, signal));
-  await store.write(() => ({
-    entries: reconcileFullPull(store, records, lostRevisions),
-    metadata: pickMetadata(page),
-  }));
+  const lostRevisions = await findMissingRevisions(
+    api,
+    listReplacedRevisions(store, records),
+    signal,
+  );
+  await writeEntries(
+    store,
+    batch => applyFullPull(batch, records, new Set(lostRevisions)),
+    pickMetadata(page),
+  );
 }
 
 export async function pullChanges(scope: SyncScope): Promise<void> {
@@ -72,12 +79,9 @@ export async function pullChanges(scope: SyncScope): Promise<void> {
       { since: metadata.cursor, checkpoint: metadata.checkpoint },
       signal,
     );
-    if (page.reset) return completeReset(scope, page);
+    if (page.reset || hasUnreconciledEntries(store)) return completeFullPull(scope, page);
     if (isSameValue(metadata, pickMetadata(page))) return;
-    await store.write(() => ({
-      entries: page.records.map(record => reconcileRecord(store, record)),
-      metadata: pickMetadata(page),
-    }));
+    await writeEntries(store, batch => applyServerRecords(batch, page.records), pickMetadata(page));
     if (!page.more) return;
   }
 }

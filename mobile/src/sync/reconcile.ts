@@ -1,48 +1,88 @@
-import { pickFields } from '@vencejo/core';
-import type { ChangeResult, Fields, SyncRecord } from '@vencejo/core';
-import { getLocalFields } from '../store/entry';
+import { ENTITIES, ENTITY_SCHEMAS, mergeChange, pickFields } from '@vencejo/core';
+import type { ChangeResult, SyncRecord } from '@vencejo/core';
+import { combineEdits, createEntry, enqueueChange, getLastKnownFields } from '../store/entry';
 import type { RecordEntry } from '../store/entry';
+import type { EntryBatch } from './EntryBatch';
+import { addLostEdit, getLostValues, rebaseLostEdit } from './lostEdit';
+import { hasDeletedParent, hasUnsentFlight, undeleteRecord } from './undelete';
 
-export function addLostFields(entry: RecordEntry, fields: Fields): RecordEntry {
-  return {
-    ...entry,
-    lostEdit: { fields: { ...entry.lostEdit?.fields, ...fields }, isRecordDeleted: false },
-  };
-}
+/** Keeps the local copy of the deleted record if the phone has edits to it or may need it. */
+function applyTombstone(batch: EntryBatch, entry: RecordEntry, server: SyncRecord): void {
+  const { entity, id, queue, lostEdit } = entry;
+  const undeletionIndex = queue.findIndex(change => change.undelete);
+  if (undeletionIndex >= 0)
+    return batch.setEntry({ ...entry, server, queue: queue.slice(undeletionIndex) });
 
-/**
- * Stores the server's copy; null means that the record is out of the account's reach. When the
- * record is gone but the phone has edits to it, the whole local copy is kept as a lost edit.
- */
-export function applyServerRecord(entry: RecordEntry, server: SyncRecord | null): RecordEntry {
-  if (server && !server.deleted) return { ...entry, server };
-  const localFields = getLocalFields(entry);
-  const hasEdits = entry.lostEdit !== null || entry.queue.some(change => change.op === 'put');
-  if (localFields && hasEdits) {
-    return {
-      ...entry,
-      server,
-      queue: [],
-      lostEdit: { fields: { ...localFields, ...entry.lostEdit?.fields }, isRecordDeleted: true },
-    };
-  }
-  return {
+  const deletedCopy = getLastKnownFields(entry);
+  const edit = combineEdits(lostEdit ? [lostEdit, ...queue] : queue);
+  const fields = getLostValues(entity, edit.base, edit);
+  const isCopyKept =
+    deletedCopy !== null &&
+    (Object.keys(fields).length > 0 ||
+      batch.listDependents(id).length > 0 ||
+      hasDeletedParent(batch, entry));
+  const deleted = {
     ...entry,
     server,
     queue: [],
-    lostEdit: entry.lostEdit?.isRecordDeleted ? entry.lostEdit : null,
+    lostEdit: isCopyKept ? { fields, base: edit.base, deletedCopy } : null,
   };
+  if (isCopyKept && hasUnsentFlight(entry)) undeleteRecord(batch, deleted);
+  else batch.setEntry(deleted);
 }
 
-/** Removes or holds the head of the queue according to the server's `result` for it. */
-export function applyChangeResult(entry: RecordEntry, result: ChangeResult): RecordEntry {
-  const [change, ...laterChanges] = entry.queue;
-  // An edit to a deleted record stays queued for `applyServerRecord` to preserve.
-  if (change?.id !== result.id || result.code === 'record_deleted') return entry;
-  if (result.outcome === 'refused')
-    return { ...entry, queue: [{ ...change, hold: result }, ...laterChanges] };
+/** An edit that was valid here, and is invalid only together with the server's copy, is a conflict. */
+function convertIncompatibleEdit(entry: RecordEntry, server: SyncRecord): RecordEntry {
+  const [change] = entry.queue;
+  if (change?.hold?.code !== 'invalid_request') return entry;
+  const merged = mergeChange(server.fields, change).fields;
+  if (ENTITY_SCHEMAS[entry.entity].safeParse(merged).success) return entry;
+  return addLostEdit({ ...entry, queue: [] }, change);
+}
+
+function applyLiveRecord(previous: RecordEntry, server: SyncRecord): RecordEntry {
+  const entry = convertIncompatibleEdit(previous, server);
+  const lostEdit = entry.lostEdit && rebaseLostEdit(entry.entity, server.fields, entry.lostEdit);
+  return { ...entry, server, lostEdit };
+}
+
+/** Stores the server's copies. Parents go first, so that undeleting one finds its children. */
+export function applyServerRecords(batch: EntryBatch, records: SyncRecord[]): void {
+  for (const record of ENTITIES.flatMap(name => records.filter(({ entity }) => entity === name))) {
+    const entry = batch.getEntry(record.id);
+    if (record.deleted) {
+      if (entry) applyTombstone(batch, entry, record);
+    } else {
+      batch.setEntry(applyLiveRecord(entry ?? createEntry(record.entity, record.id), record));
+    }
+  }
+}
+
+function cancelCascadedDeletions(batch: EntryBatch, parentId: string): void {
+  for (const entry of batch.listUnsyncedEntries()) {
+    const queue = entry.queue.filter(change => change.cascadeParentId !== parentId);
+    if (queue.length < entry.queue.length) batch.setEntry({ ...entry, queue });
+  }
+}
+
+/** Removes or holds the head of record `recordId`'s queue according to the server's `result`. */
+export function applyChangeResult(batch: EntryBatch, recordId: string, result: ChangeResult): void {
+  const entry = batch.getEntry(recordId);
+  const [change, ...laterChanges] = entry?.queue ?? [];
+  if (!entry || change?.id !== result.id || result.code === 'earlier_change_refused') return;
+
+  // An edit of a deleted record stays queued for `applyTombstone` to preserve.
+  if (result.outcome === 'refused' || result.code === 'record_deleted') {
+    const held = { ...entry, queue: [{ ...change, hold: result }] };
+    batch.setEntry(laterChanges.reduce(enqueueChange, held));
+    if (change.op === 'delete') cancelCascadedDeletions(batch, recordId);
+    return;
+  }
   const acknowledged = { ...entry, queue: laterChanges };
-  return result.conflictFields
-    ? addLostFields(acknowledged, pickFields(change.fields, result.conflictFields))
-    : acknowledged;
+  const { conflictFields = [] } = result;
+  const lostEdit = {
+    fields: pickFields(change.fields, conflictFields),
+    base: pickFields(change.base ?? {}, conflictFields),
+  };
+  batch.setEntry(conflictFields.length > 0 ? addLostEdit(acknowledged, lostEdit) : acknowledged);
 }

@@ -23,7 +23,9 @@ export function useAutoSync({ store, sync }: ActiveAccount): void {
       POLL_INTERVAL_MS,
     );
     const subscriptions = [
-      store.state.subscribe(scheduleSync),
+      store.state.subscribe((state, previousState) => {
+        if (state.lastSequence !== previousState.lastSequence) scheduleSync();
+      }),
       onlineManager.subscribe(syncIfOnline),
       focusManager.subscribe(syncIfOnline),
     ];

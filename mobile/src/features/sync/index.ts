@@ -1,1 +1,2 @@
-export * from './components/SyncIndicator';
+export { RecordSyncNotice } from './components/RecordSyncNotice';
+export { SyncIndicator } from './components/SyncIndicator';
