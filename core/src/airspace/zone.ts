@@ -42,7 +42,7 @@ export const VERDICTS = [
 export type Verdict = (typeof VERDICTS)[number];
 
 /** The datum of a height: the terrain, mean sea level or an aerodrome's reference point. */
-const heightReferenceSchema = z.enum(['ground', 'seaLevel', 'aerodrome']);
+export const heightReferenceSchema = z.enum(['ground', 'seaLevel', 'aerodrome']);
 export type HeightReference = z.output<typeof heightReferenceSchema>;
 
 export const zoneContactSchema = z.object({

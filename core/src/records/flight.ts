@@ -13,7 +13,7 @@ import {
   notesSchema,
 } from './fields';
 import { siteSchema } from './site';
-import { zoneHitSchema } from './zoneHit';
+import { MAX_STORED_HIT_COUNT, zoneHitSchema } from './zoneHit';
 
 export const FLIGHT_CATEGORIES = ['open-A1', 'open-A2', 'open-A3', 'specific'] as const;
 export const FLIGHT_STATUSES = [
@@ -66,7 +66,7 @@ export const flightSchema = z
     }),
     site: makeOptional(siteSchema),
     isUrban: makeOptional(z.boolean()),
-    zoneHits: z.array(zoneHitSchema).max(2000).default([]),
+    zoneHits: z.array(zoneHitSchema).max(MAX_STORED_HIT_COUNT).default([]),
     airspaceSnapshot: makeOptional(airspaceSnapshotSchema),
     /** The forecast at submission. */
     weatherSnapshot: makeOptional(z.record(z.string(), z.unknown())),
