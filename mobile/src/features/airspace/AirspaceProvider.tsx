@@ -1,5 +1,68 @@
+import { MS_PER_MINUTE } from '@vencejo/core';
+import { useEffect, useMemo } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useDevice } from '../../device';
+import { useIsOnline, useNow } from '../../hooks';
+import { useApi } from '../../session';
+import { getAccountPath, useRecords, useRecordStore } from '../../store';
+import { AirspaceCache } from './cache/AirspaceCache';
+import { listFlightTiles } from './cache/flightTiles';
+import type { FlightTile } from './cache/flightTiles';
+import { AirspaceCacheContext } from './hooks/useAirspaceCache';
+
+const PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
+/** Keeps the work out of start-up, and merges the changes of one sync. */
+const PREFETCH_DEBOUNCE_MS = 1000;
+
+/** One request at a time, which leaves the connection to the screen in use. */
+async function prefetchTiles(
+  cache: AirspaceCache,
+  flightTiles: FlightTile[],
+  signal: AbortSignal,
+): Promise<void> {
+  for (const { tile, maxAgeMs } of flightTiles) {
+    if (signal.aborted) return;
+    // The next pass retries, and a check reports whatever is missing.
+    await cache.prefetchTile(tile, maxAgeMs, signal).catch(() => undefined);
+  }
+}
+
+/** Keeps on the phone, and up to date, the airspace of the pilot's upcoming flights. */
+function useFlightTilePrefetch(cache: AirspaceCache): void {
+  const store = useRecordStore();
+  const flights = useRecords('flight');
+  const isOnline = useIsOnline();
+  const nowMs = useNow(PREFETCH_INTERVAL_MS);
+
+  useEffect(() => {
+    const ownFlights = flights.filter(
+      flight => flight.pilotId === store.userId || store.isOwnRecord(flight.id),
+    );
+    const flightTiles = listFlightTiles(ownFlights, nowMs);
+    cache.pinTiles(flightTiles.map(({ tile }) => tile));
+    if (!isOnline) return;
+
+    const controller = new AbortController();
+    const timer = setTimeout(
+      () => void prefetchTiles(cache, flightTiles, controller.signal),
+      PREFETCH_DEBOUNCE_MS,
+    );
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [cache, store, flights, isOnline, nowMs]);
+}
 
 export function AirspaceProvider({ children }: PropsWithChildren): ReactNode {
-  return children;
+  const api = useApi();
+  const { files } = useDevice();
+  const { userId } = useRecordStore();
+  // Stored with the account, because the cached cells reveal where its pilot flies.
+  const cache = useMemo(
+    () => new AirspaceCache(api, files, getAccountPath(userId, 'airspace')),
+    [api, files, userId],
+  );
+  useFlightTilePrefetch(cache);
+  return <AirspaceCacheContext value={cache}>{children}</AirspaceCacheContext>;
 }

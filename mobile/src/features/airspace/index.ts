@@ -1,1 +1,12 @@
 export * from './AirspaceProvider';
+export { getStoredAirspace } from './airspaceResult';
+export type { AirspaceResult, FlightAirspaceFields } from './airspaceResult';
+export * from './components/AirspaceChangeNotice';
+export * from './components/HitList';
+export { VERDICT_APPEARANCES, VerdictBadge } from './components/VerdictBadge';
+export * from './components/VerdictBanner';
+export * from './components/ZoneSheet';
+export * from './descriptions';
+export { useAirspaceCache } from './hooks/useAirspaceCache';
+export * from './hooks/useAirspaceCheck';
+export * from './hooks/useZoneOutlines';

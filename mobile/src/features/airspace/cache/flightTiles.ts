@@ -1,0 +1,37 @@
+import { MS_PER_DAY, MS_PER_MINUTE } from '@vencejo/core';
+import type { Flight } from '@vencejo/core';
+import { listAreaTiles } from './tiles';
+import type { Tile } from './tiles';
+
+const IMMINENT_WINDOW_MS = 2 * MS_PER_DAY;
+const IMMINENT_MAX_AGE_MS = 10 * MS_PER_MINUTE;
+const DISTANT_MAX_AGE_MS = MS_PER_DAY;
+/** A flight that has slipped by this much may still be flown. */
+const OVERDUE_GRACE_MS = 7 * MS_PER_DAY;
+
+export interface FlightTile {
+  tile: Tile;
+  maxAgeMs: number;
+}
+
+type ScheduledFlight = Pick<Flight, 'status' | 'plannedStart' | 'geometry'>;
+
+function needsAirspace({ status, plannedStart }: ScheduledFlight, nowMs: number): boolean {
+  if (status === 'completed' || status === 'cancelled') return false;
+  return status === 'in_progress' || Date.parse(plannedStart) > nowMs - OVERDUE_GRACE_MS;
+}
+
+/** The cells that flights still to be flown need, each once, the soonest flight's first. */
+export function listFlightTiles(flights: readonly ScheduledFlight[], nowMs: number): FlightTile[] {
+  const upcomingFlights = flights
+    .filter(flight => needsAirspace(flight, nowMs))
+    .sort((first, second) => Date.parse(first.plannedStart) - Date.parse(second.plannedStart));
+  const tilesByKey = new Map<string, FlightTile>();
+  for (const { plannedStart, geometry } of upcomingFlights) {
+    const isImminent = Date.parse(plannedStart) < nowMs + IMMINENT_WINDOW_MS;
+    const maxAgeMs = isImminent ? IMMINENT_MAX_AGE_MS : DISTANT_MAX_AGE_MS;
+    for (const tile of listAreaTiles(geometry))
+      if (!tilesByKey.has(tile.key)) tilesByKey.set(tile.key, { tile, maxAgeMs });
+  }
+  return [...tilesByKey.values()];
+}
