@@ -1,6 +1,36 @@
+import { MS_PER_HOUR } from '@vencejo/core';
+import { Router } from 'express';
+import { z } from 'zod';
 import type { AppContext } from '../../context';
+import { parseInput } from '../../http/errors';
 import type { ServerFeature } from '../feature';
+import { deleteObsoleteCopies } from './copyRepository';
+import { createWeatherLoader } from './service';
 
-export function createWeatherFeature(_context: AppContext): ServerFeature {
-  return {};
+/** A blank parameter is refused, because it would coerce to 0. */
+function createDegreesSchema(maxDegrees: number): z.ZodType<number> {
+  return z.string().trim().min(1).pipe(z.coerce.number<string>().min(-maxDegrees).max(maxDegrees));
+}
+
+const weatherQuerySchema = z.object({
+  lat: createDegreesSchema(90),
+  lon: createDegreesSchema(180),
+});
+
+export function createWeatherFeature(context: AppContext): ServerFeature {
+  const loadWeather = createWeatherLoader(context);
+  const router = Router().get('/weather', async (request, response) => {
+    const { lat, lon } = parseInput(weatherQuerySchema, request.query);
+    response.json(await loadWeather([lon, lat]));
+  });
+  return {
+    router,
+    jobs: [
+      {
+        name: 'weather-cleanup',
+        intervalMs: MS_PER_HOUR,
+        run: () => deleteObsoleteCopies(context),
+      },
+    ],
+  };
 }
