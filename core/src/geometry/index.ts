@@ -1,5 +1,6 @@
 export * from './areaRules';
 export * from './bbox';
+export * from './BboxIndex';
 export * from './coverage';
 export * from './distance';
 export { createBboxShape } from './shape';

@@ -1,0 +1,42 @@
+import { MS_PER_DAY } from '@vencejo/core';
+import { LRUCache } from 'lru-cache';
+import { hash } from 'node:crypto';
+import type { AppContext } from '../../context';
+import { createRateLimit } from '../../http/rateLimit';
+
+/** Resolves to null when the provider fails or the caller exceeds the rate limit. */
+type CachedLookup<Value> = (
+  callerId: string,
+  key: unknown,
+  load: () => Promise<Value>,
+) => Promise<Value | null>;
+
+const MAX_ENTRY_COUNT = 20_000;
+const MAX_MISSES_PER_MINUTE = 120;
+
+/** Keeps one pilot from using up a provider's quota. Failures are not cached. */
+export function createProviderCache<Value extends object>(
+  context: AppContext,
+  provider: string,
+): CachedLookup<Value> {
+  const countMiss = createRateLimit(context, {
+    name: provider,
+    maxCount: MAX_MISSES_PER_MINUTE,
+    windowSeconds: 60,
+  });
+  const cache = new LRUCache<string, Value, () => Promise<Value>>({
+    max: MAX_ENTRY_COUNT,
+    ttl: MS_PER_DAY,
+    fetchMethod: (_key, _staleValue, options) => options.context(),
+  });
+  return async (callerId, key, load) => {
+    try {
+      return await cache.forceFetch(hash('sha256', JSON.stringify(key)), {
+        context: () => countMiss(callerId).then(load),
+      });
+    } catch (error) {
+      context.logger.warn({ err: error, provider }, 'Provider lookup failed');
+      return null;
+    }
+  };
+}

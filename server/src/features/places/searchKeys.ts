@@ -1,0 +1,15 @@
+/** Lower-case words without accents or punctuation, separated by single spaces. */
+export function toSearchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\p{Mark}·]/gu, '')
+    .toLowerCase()
+    .replace(/[^\p{Letter}\p{Number}]+/gu, ' ')
+    .trim();
+}
+
+/** A bilingual name such as `Elx/Elche` also gives one key per language. */
+export function listSearchKeys(names: string[]): string[] {
+  const variants = names.flatMap(name => (name.includes('/') ? [name, ...name.split('/')] : name));
+  return [...new Set(variants.map(toSearchKey))].filter(Boolean);
+}
