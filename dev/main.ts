@@ -12,6 +12,7 @@ import { parseSettings, settingsSchema } from '../server/src/settings';
 import { createLocalVerifiers } from './billing/localVerifiers';
 import { startProviderStandIns } from './providers';
 import { seedDatabase } from './seed';
+import { prepareAirspaceCopies } from './server/airspaceCopies';
 import { createControlApp } from './server/controlApp';
 import { prepareDevDatabase } from './server/database';
 import { startMailbox } from './server/mailbox';
@@ -52,7 +53,9 @@ async function runAllJobs({ context, jobs }: RunningServer): Promise<void> {
 }
 
 async function runDevelopment(): Promise<void> {
-  const { live: isLive } = parseArgs({ options: { live: { type: 'boolean' } } }).values;
+  const { live: isLive = false, 'reset-airspace': discardsImports = false } = parseArgs({
+    options: { live: { type: 'boolean' }, 'reset-airspace': { type: 'boolean' } },
+  }).values;
   if (isLive) process.loadEnvFile();
   const databaseUrl = await prepareDevDatabase().catch(reportUnreachableDatabase);
   await buildMap();
@@ -66,8 +69,9 @@ async function runDevelopment(): Promise<void> {
   });
   const { context } = server;
   const apiUrl = `http://127.0.0.1:${server.port}`;
-  if (!isLive) await runAllJobs(server);
-  startScheduler(context, server.jobs);
+  const jobs = await prepareAirspaceCopies(server, { isLive, discardsImports });
+  if (!isLive) await runAllJobs({ ...server, jobs });
+  startScheduler(context, jobs);
   await seedDatabase(context, apiUrl);
 
   const port = Number(process.env.APP_PORT || DEFAULT_APP_PORT);

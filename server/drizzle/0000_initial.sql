@@ -1,3 +1,32 @@
+CREATE TABLE "airspace_failures" (
+	"source" text PRIMARY KEY NOT NULL,
+	"failed_at" timestamp with time zone NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "airspace_sources" (
+	"source" text PRIMARY KEY NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"attribution" text NOT NULL,
+	"extents" jsonb,
+	"zone_count" integer NOT NULL,
+	"rejections" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "airspace_zones" (
+	"id" text PRIMARY KEY NOT NULL,
+	"revision" text NOT NULL,
+	"source" text NOT NULL,
+	"layer" text NOT NULL,
+	"bounds" "box" NOT NULL,
+	"bbox" text NOT NULL,
+	"properties" text NOT NULL,
+	"geometry" text NOT NULL,
+	"fine_outline" text NOT NULL,
+	"medium_outline" text NOT NULL,
+	"coarse_outline" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -144,6 +173,7 @@ ALTER TABLE "revisions" ADD CONSTRAINT "revisions_owner_id_users_id_fk" FOREIGN 
 ALTER TABLE "usage_claims" ADD CONSTRAINT "usage_claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "airspace_zones_bounds_index" ON "airspace_zones" USING gist ("bounds");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_next_check_index" ON "purchases" USING btree ("next_check_at");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { STARTER_GEODATA_DIRECTORY } from './paths';
+import { enaireSettingsShape } from './providers/enaire/settings';
 
 const originSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
 
@@ -19,6 +20,7 @@ export const settingsSchema = z.object({
   GEODATA_DIR: z.string().default(STARTER_GEODATA_DIRECTORY),
 
   AIRSPACE_URL: originSchema.optional(),
+  ...enaireSettingsShape,
   GEOCODER_URL: originSchema.optional(),
 
   WEATHER_URL: originSchema.optional(),

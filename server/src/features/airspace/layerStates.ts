@@ -1,0 +1,35 @@
+import { getLayerStatus } from '@vencejo/core';
+import type { Bbox, LayerId, LayerState } from '@vencejo/core';
+import type { AirspaceSourceRow } from '../../db/schema/airspace';
+import { doesBboxContain } from '../../providers/enaire/geometry';
+import type { AirspaceSource } from '../../providers/enaire/types';
+
+type StoredCopy = Pick<AirspaceSourceRow, 'source' | 'updatedAt' | 'attribution' | 'extents'>;
+
+/** `danger` decides no layer's state: it only adds to the official zones in `aero`. */
+const SOURCE_BY_LAYER: Record<LayerId, AirspaceSource> = {
+  geozones: 'aero',
+  controlled: 'aero',
+  airfields: 'aero',
+  photography: 'aero',
+  notams: 'notam',
+  infrastructure: 'infrastructure',
+  nature: 'nature',
+};
+
+/** An imported copy must cover all of `bbox`, or the remainder would look unrestricted. */
+export function getLayerState(
+  layer: LayerId,
+  copies: StoredCopy[],
+  bbox: Bbox,
+  now: Date,
+): LayerState {
+  const copy = copies.find(({ source }) => source === SOURCE_BY_LAYER[layer]);
+  const isCovered = copy?.extents?.some(extent => doesBboxContain(extent, bbox)) ?? true;
+  if (!copy || !isCovered) {
+    return { status: 'unavailable', updatedAt: null, attribution: copy?.attribution ?? null };
+  }
+  const updatedAt = copy.updatedAt.toISOString();
+  const status = getLayerStatus(layer, updatedAt, now.getTime());
+  return { status, updatedAt, attribution: copy.attribution };
+}

@@ -1,0 +1,82 @@
+import { getOutlineLevel, LAYER_MIN_ZOOM } from '@vencejo/core';
+import type { Bbox, LayerId, LayerStates } from '@vencejo/core';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { airspaceSources as sources, airspaceZones as zones } from '../../db/schema/airspace';
+import { computeDigest } from './digest';
+import { getLayerState } from './layerStates';
+import type { AirspaceContext } from './replaceSource';
+
+export interface ZoneQuery {
+  bbox: Bbox;
+  layers: LayerId[];
+  /** Absent for full precision. */
+  zoom?: number;
+}
+
+export interface ZoneSelection {
+  layers: LayerStates;
+  /** Covers everything except `updatedAt`, so it survives a refresh that changed none of the zones. */
+  digest: string;
+  byteCount: number;
+  /** Comma-separated GeoJSON features. Empty unless `includesFeatures` is set. */
+  featuresJson: string;
+}
+
+const FEATURE_TEMPLATE = '{"type":"Feature","id":%s,"bbox":%s,"properties":%s,"geometry":%s}';
+
+/** Uses one statement, so that the zones and the layer states come from the same snapshot. */
+export async function selectZones(
+  { db, getNow }: AirspaceContext,
+  { bbox, layers, zoom = Infinity }: ZoneQuery,
+  { includesFeatures }: { includesFeatures: boolean },
+): Promise<ZoneSelection> {
+  const level = getOutlineLevel(zoom);
+  const geometry = level ? zones[`${level}Outline`] : zones.geometry;
+  const visibleLayers = layers.filter(layer => zoom >= LAYER_MIN_ZOOM[layer]);
+  const feature = includesFeatures
+    ? sql`format(${FEATURE_TEMPLATE}, to_json(${zones.id}), ${zones.bbox}, ${zones.properties}, ${geometry})`
+    : sql`null`;
+  const zoneBytes = sql`octet_length(${zones.properties}) + octet_length(${geometry})`;
+  const matches = db
+    .select({
+      source: zones.source,
+      digest: sql<string | null>`
+        md5(string_agg(${zones.id} || ${zones.revision}, ',' order by ${zones.id}))`.as('digest'),
+      byteCount: sql<string | null>`sum(${zoneBytes})`.as('byte_count'),
+      features: sql<string | null>`string_agg(${feature}, ',')`.as('features'),
+    })
+    .from(zones)
+    .where(
+      and(
+        sql`${zones.bounds} && ${sql.param(bbox, zones.bounds)}::box`,
+        inArray(zones.layer, visibleLayers),
+      ),
+    )
+    .groupBy(zones.source)
+    .as('matches');
+  const rows = await db
+    .select({
+      source: sources.source,
+      updatedAt: sources.updatedAt,
+      attribution: sources.attribution,
+      extents: sources.extents,
+      digest: matches.digest,
+      byteCount: matches.byteCount,
+      features: matches.features,
+    })
+    .from(sources)
+    .leftJoin(matches, eq(matches.source, sources.source))
+    .orderBy(sources.source);
+
+  const states = layers.map(layer => [layer, getLayerState(layer, rows, bbox, getNow())] as const);
+  return {
+    layers: Object.fromEntries(states),
+    digest: computeDigest(
+      level ?? 'full',
+      ...states.map(([layer, { status, attribution }]) => `${layer} ${status} ${attribution}`),
+      ...rows.flatMap(row => row.digest ?? []),
+    ),
+    byteCount: rows.reduce((total, row) => total + Number(row.byteCount), 0),
+    featuresJson: rows.flatMap(row => row.features ?? []).join(','),
+  };
+}
