@@ -41,7 +41,7 @@ function listSubjects({ credentials, actions, drones }: ReminderRecords): Remind
 }
 
 /** The reminder dates for `dueDate` from `today` onwards, earliest first. */
-export function listReminderDates(dueDate: string, today: string): ReminderDate[] {
+function listReminderDates(dueDate: string, today: string): ReminderDate[] {
   return LEAD_TIMES_DAYS.map(leadDays => ({
     leadDays,
     fireDate: addDays(dueDate, -leadDays),

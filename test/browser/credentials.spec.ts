@@ -1,0 +1,130 @@
+import { addDays, BYTES_PER_MB, getLocalDate, MADRID_TIME_ZONE } from '@vencejo/core';
+import { buildCredentialFields } from '../../core/test/support/records';
+import { getAppUrl } from '../../dev/protocol';
+import {
+  buildPdfContent,
+  getUsedBytes,
+  PNG_CONTENT,
+  uploadAttachment,
+} from '../../server/test/support/fileRequests';
+import { createRecord } from '../../server/test/support/syncRequests';
+import type { AppDriver } from '../support/AppDriver';
+import { expect, test } from '../support/fixtures';
+
+async function openCredentials(app: AppDriver) {
+  await app.getTab('More').click();
+  await app.getButton(app.t('settings.more.Credentials')).click();
+}
+
+async function attachFile(
+  app: AppDriver,
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.getButton(app.t('attachments.sources.files')).click();
+  await (await fileChooser).setFiles(file);
+}
+
+async function signInWithCredential(app: AppDriver, daysToExpiry: number) {
+  const account = await app.createPilot();
+  const expiresOn = addDays(getLocalDate(Date.now(), MADRID_TIME_ZONE), daysToExpiry);
+  await createRecord(account, 'credential', buildCredentialFields({ expiresOn }));
+  await app.signIn(account);
+}
+
+async function openSavedCredential(app: AppDriver) {
+  await openCredentials(app);
+  await app.getButton(/A1\/A3 certificate/).click();
+}
+
+async function listNotificationTitles(app: AppDriver) {
+  return (await app.getDeviceState()).notifications.map(({ title }) => title);
+}
+
+test('acceptance 6: a Free user with 50 KB used uploads a 3 MB PDF licence', async ({ app }) => {
+  const account = await app.createPilot({ plan: 'free' });
+  await uploadAttachment(account, buildPdfContent(50 * 1024));
+  await app.signIn(account);
+  await openCredentials(app);
+  await app.getButton(app.t('credentials.add')).click();
+  await app.getField(app.t('credentials.number')).fill('ESP-RP-000000123456');
+  await app.getButton(/^Issue date/).click();
+  await app.page
+    .getByTestId(/^react-native-paper-dates-day-.*-1$/)
+    .filter({ visible: true })
+    .first()
+    .click();
+  await app.getButton(app.t('common.done')).click();
+  await attachFile(app, {
+    name: 'licence.pdf',
+    mimeType: 'application/pdf',
+    buffer: buildPdfContent(3 * BYTES_PER_MB),
+  });
+  await expect(app.getText('licence.pdf')).toBeVisible();
+  await app.saveScreenshot('credentials-form');
+  await app.getButton(app.t('common.save')).click();
+
+  await expect(app.getText(/^Uploaded · 3\sMB$/)).toBeVisible();
+  expect(await getUsedBytes(account)).toBe(50 * 1024 + 3 * BYTES_PER_MB);
+  await app.saveScreenshot('credentials-list');
+});
+
+test('acceptance 12: a credential that expires in 7 days gets its notifications', async ({
+  app,
+}) => {
+  await signInWithCredential(app, 7);
+  await expect
+    .poll(() => listNotificationTitles(app))
+    .toEqual(['Your licence expires in 7 days', 'Your licence expires tomorrow']);
+});
+
+test('a reminder opens its credential', async ({ app }) => {
+  await signInWithCredential(app, 30);
+  await expect.poll(() => listNotificationTitles(app)).toHaveLength(2);
+  const { notifications } = await app.getDeviceState();
+  await app.page.goto(getAppUrl(notifications[0]!.link));
+  await expect(app.getField(app.t('credentials.number'))).toHaveValue('ESP-RP-000000123456');
+});
+
+test('deleting a credential cancels its reminders', async ({ app }) => {
+  await signInWithCredential(app, 30);
+  await expect.poll(() => listNotificationTitles(app)).toHaveLength(2);
+  await openSavedCredential(app);
+  await app.getButton(app.t('credentials.delete')).click();
+  await app.getButton(app.t('common.delete')).click();
+  await expect.poll(() => listNotificationTitles(app)).toEqual([]);
+});
+
+test('the end of the session cancels all reminders', async ({ app }) => {
+  await signInWithCredential(app, 30);
+  await expect.poll(() => listNotificationTitles(app)).toHaveLength(2);
+  await app.setDeviceState({ token: 'revoked' });
+  await app.launch();
+  await expect(app.getButton(app.t('auth.sendCode'))).toBeVisible();
+  await expect.poll(() => listNotificationTitles(app)).toEqual([]);
+});
+
+test('the file picker remains when the camera is denied', async ({ app }) => {
+  await signInWithCredential(app, 400);
+  await app.setDeviceState({ isCameraDenied: true });
+  await openSavedCredential(app);
+  await app.getButton(app.t('attachments.sources.camera')).click();
+  await expect(app.getText(app.t('attachments.denied.camera'))).toBeVisible();
+  await attachFile(app, { name: 'card.png', mimeType: 'image/png', buffer: PNG_CONTENT });
+  await expect(app.getText('card.png')).toBeVisible();
+});
+
+test('an image attached offline opens offline after a restart', async ({ app }) => {
+  await signInWithCredential(app, 400);
+  await openSavedCredential(app);
+  await app.setDeviceState({ isOffline: true });
+  await attachFile(app, { name: 'card.png', mimeType: 'image/png', buffer: PNG_CONTENT });
+  await expect(app.getText('card.png')).toBeVisible();
+  await app.getButton(app.t('common.save')).click();
+  await expect(app.getText(app.t('attachments.status.queued'))).toBeVisible();
+
+  await app.launch();
+  await openCredentials(app);
+  await app.getButton(/^card\.png/).click();
+  await expect(app.page.getByRole('img', { name: 'card.png' })).toBeAttached();
+});
