@@ -1,1 +1,4 @@
-export {};
+export * from './droneFindings';
+export * from './levels';
+export * from './obligations';
+export * from './paperworkFindings';

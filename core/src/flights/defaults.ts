@@ -1,4 +1,5 @@
 import { getPosition } from 'suncalc';
+import { canClassFlyCategory } from '../fleet/classRules';
 import { getAreaCenter } from '../geometry';
 import { MAX_HEIGHT_M, OPEN_CATEGORY_MAX_HEIGHT_M } from '../records';
 import type { Drone, FlightArea, FlightCategory } from '../records';
@@ -33,6 +34,7 @@ export function getMaxHeightM(category: FlightCategory): number {
 }
 
 /** The least demanding category that the drone may fly. */
-export function getDefaultCategory(_drone: Drone | undefined): FlightCategory {
-  return 'open-A1';
+export function getDefaultCategory(drone: Drone | undefined): FlightCategory {
+  if (!drone || canClassFlyCategory(drone, 'open-A1')) return 'open-A1';
+  return canClassFlyCategory(drone, 'open-A3') ? 'open-A3' : 'specific';
 }

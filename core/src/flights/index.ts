@@ -1,3 +1,5 @@
 export * from './defaults';
 export * from './flightTime';
+export * from './logbook';
+export * from './schedule';
 export * from './stateMachine';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { layerStatesSchema, VERDICTS } from '../airspace/zone';
 import { findAreaError } from '../geometry/areaRules';
 import { flightAreaSchema } from './area';
+import { briefingFindingsSchema } from './finding';
 import {
   createTextSchema,
   idSchema,
@@ -72,6 +73,8 @@ export const flightSchema = z
     weatherSnapshot: makeOptional(z.record(z.string(), z.unknown())),
     /** The forecast at take-off. */
     startWeatherSnapshot: makeOptional(z.record(z.string(), z.unknown())),
+    /** The drone and paperwork findings at submission, which an approver cannot recompute. */
+    briefingSnapshot: makeOptional(briefingFindingsSchema),
     status: z.enum(FLIGHT_STATUSES).default('draft'),
     /** Set by the server: the status it held when a flight not cleared to start was flown. */
     flownWhile: makeOptional(z.enum(FLIGHT_STATUSES)),

@@ -5,6 +5,7 @@ export * from './drone';
 export * from './entities';
 export * from './fields';
 export * from './fileRef';
+export * from './finding';
 export * from './flight';
 export * from './incident';
 export * from './maintenance';

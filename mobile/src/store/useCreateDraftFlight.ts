@@ -1,4 +1,4 @@
-import { getDefaultCategory, getMaxHeightM, MAX_NAME_LENGTH } from '@vencejo/core';
+import { getDefaultCategory, getDroneName, getMaxHeightM, MAX_NAME_LENGTH } from '@vencejo/core';
 import type { Drone, Flight } from '@vencejo/core';
 import { useTranslation } from 'react-i18next';
 import { useProfile, useRecordStore } from './hooks';
@@ -59,7 +59,7 @@ export function useCreateDraftFlight(): (
       pilotId: profile.id,
       pilotName: profile.name,
       droneId: drone?.id,
-      droneName: drone && `${drone.manufacturer} ${drone.model}`,
+      droneName: drone && getDroneName(drone),
     });
   };
 }
