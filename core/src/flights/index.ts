@@ -1,3 +1,4 @@
+export * from './approvalScope';
 export * from './defaults';
 export * from './flightTime';
 export * from './logbook';

@@ -1,4 +1,4 @@
-import { getSiteTimeZone } from '../airspace';
+import { getSiteTimeZone } from '../geometry';
 import type { Flight, FlightStatus } from '../records';
 import { addDays, CANARY_TIME_ZONE, MADRID_TIME_ZONE, toInstant } from '../time';
 import { getFlightStart } from './schedule';

@@ -1,6 +1,6 @@
-import { getSiteTimeZone } from '../airspace';
+import { getSiteTimeZone } from '../geometry';
 import type { Flight, FlightStatus } from '../records';
-import { getLocalDate } from '../time';
+import { getLocalDate, MS_PER_DAY } from '../time';
 
 type ScheduledFlight = Pick<Flight, 'plannedStart' | 'actualStart' | 'geometry'>;
 
@@ -25,4 +25,15 @@ export function getFlightStart(flight: Omit<ScheduledFlight, 'geometry'>): strin
 /** The calendar date of the flight at its site. */
 export function getFlightDate(flight: ScheduledFlight): string {
   return getLocalDate(getFlightStart(flight), getSiteTimeZone(flight.geometry));
+}
+
+/** In progress, or still to be flown. Flights slip, so one stays upcoming for a day after its time. */
+export function isUpcomingFlight(
+  { status, plannedStart }: Pick<Flight, 'status' | 'plannedStart'>,
+  nowMs: number,
+): boolean {
+  return (
+    status === 'in_progress' ||
+    (isPreFlightStatus(status) && Date.parse(plannedStart) > nowMs - MS_PER_DAY)
+  );
 }

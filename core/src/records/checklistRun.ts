@@ -6,7 +6,7 @@ export type ChecklistPhase = (typeof CHECKLIST_PHASES)[number];
 
 export const MAX_CHECKLIST_NOTE_LENGTH = 1000;
 
-const checklistItemSchema = z.object({
+export const checklistItemSchema = z.object({
   /** Identifies the item across languages and edits of the flight. */
   code: makeOptional(labelSchema),
   /** The wording that the pilot saw. */

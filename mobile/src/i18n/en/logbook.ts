@@ -1,1 +1,20 @@
-export const logbook = {};
+export const logbook = {
+  title: 'Logbook',
+  flightCount_one: '{{count}} flight',
+  flightCount_other: '{{count}} flights',
+  totalTime: '{{duration}} flown',
+  filters: {
+    drone: 'Drone',
+    pilot: 'Pilot',
+    status: 'Status',
+    dates: 'Dates',
+    from: 'From',
+    to: 'To',
+    clear: 'Clear filters',
+  },
+  emptyTitle: 'No flights yet',
+  emptyHint: 'Every flight that you plan or fly is kept here, with or without signal.',
+  noMatchTitle: 'No flights match',
+  noMatchHint: 'Try other dates or fewer filters.',
+  plan: 'Plan a flight',
+};

@@ -1,0 +1,7 @@
+export { buildBriefingRows, describeFinding } from './briefingRows';
+export type { BriefingTopic } from './briefingRows';
+export * from './components/AirspaceSheet';
+export * from './components/BriefingSummary';
+export * from './components/FindingsSheet';
+export * from './components/StoredBriefing';
+export * from './hooks/useBriefing';

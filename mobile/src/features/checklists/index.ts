@@ -1,0 +1,3 @@
+export * from './components/ChecklistCard';
+export * from './hooks/useChecklist';
+export * from './hooks/useChecklistRuns';
