@@ -1,15 +1,39 @@
+import { compareFlightStarts, isUpcomingFlight } from '@vencejo/core';
+import type { Flight } from '@vencejo/core';
+import { useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Logo, Screen, TabHeader } from '../../../components/common';
-import { Button } from '../../../components/ui';
-import { useRootNavigation } from '../../../hooks';
+import { useNow, useRootNavigation } from '../../../hooks';
+import { useProfile, useRecords } from '../../../store';
+import { HomeView } from './HomeScreen.view';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const { navigate } = useRootNavigation();
+  const { id: userId, name } = useProfile();
+  const flights = useRecords('flight');
+  const nowMs = useNow();
+  const upcomingFlights = useMemo(
+    () =>
+      flights
+        .filter(
+          flight =>
+            isUpcomingFlight(flight, nowMs) &&
+            (flight.pilotId === userId || flight.ownerId === userId),
+        )
+        .sort(compareFlightStarts),
+    [flights, nowMs, userId],
+  );
+
+  function openFlight({ id: flightId, status }: Flight): void {
+    navigate(status === 'in_progress' ? 'FlightLog' : 'FlightDetails', { flightId });
+  }
+
   return (
-    <Screen header={<TabHeader title={<Logo />} />}>
-      <Button label={t('home.newFlight')} onPress={() => navigation.navigate('Planner')} />
-    </Screen>
+    <HomeView
+      firstName={name.split(' ')[0] ?? name}
+      upcomingFlights={upcomingFlights}
+      onOpenFlight={openFlight}
+      onOpenScreen={screen => navigate(screen)}
+      onOpenTab={screen => navigate('Tabs', { screen })}
+    />
   );
 }

@@ -1,0 +1,34 @@
+import type { Flight } from '@vencejo/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Row, Stack, Text } from '../../../components/ui';
+import { describeSiteTime, useFormatter } from '../../../i18n';
+import { RecordSyncNotice } from '../../sync';
+import { FlightStatusBadge } from './FlightStatusBadge';
+
+export function FlightHeading({ flight }: { flight: Flight }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="title" role="heading">
+          {flight.title}
+        </Text>
+        <Row wrap>
+          <FlightStatusBadge status={flight.status} />
+          <Text color="textSecondary">{describeSiteTime(flight, formatter)}</Text>
+        </Row>
+      </Stack>
+      <RecordSyncNotice recordId={flight.id} />
+      {flight.flownWhile && (
+        <Banner
+          tone="warning"
+          message={t('flights.flownWhile', {
+            status: t(`common.flightStatus.${flight.flownWhile}`),
+          })}
+        />
+      )}
+    </>
+  );
+}

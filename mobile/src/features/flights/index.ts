@@ -1,0 +1,3 @@
+export * from './components/FlightCard';
+export * from './components/FlightFacts';
+export * from './components/FlightHeading';

@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+import type { EntityInput, PlanId } from '@vencejo/core';
+import { buildDroneFields, buildFlightFields } from '../../core/test/support/records';
+import { createRecord, pullAllRecords } from '../../server/test/support/syncRequests';
+import type { TestAccount } from '../../server/test/support/testServer';
+import { PILOT_PROFILE } from './AppDriver';
+import type { AppDriver } from './AppDriver';
+
+/** Signs in a new pilot who has one drone and one flight. */
+export async function signInWithFlight(
+  app: AppDriver,
+  overrides: Partial<EntityInput<'flight'>> = {},
+  plan?: PlanId,
+) {
+  const pilot = await app.createPilot({ plan });
+  const droneId = await createRecord(pilot, 'drone', buildDroneFields());
+  const fields = buildFlightFields({
+    droneId,
+    droneName: 'DJI Mini 4 Pro',
+    pilotName: PILOT_PROFILE.name,
+    ...overrides,
+  });
+  const flightId = await createRecord(pilot, 'flight', fields);
+  await app.signIn(pilot);
+  return { pilot, droneId, flightId };
+}
+
+export async function openFlightFromLogbook(app: AppDriver, title = 'Field survey') {
+  await app.getTab('Logbook').click();
+  await app.getText(title).click();
+  await expect(app.getText(app.t('flights.title'))).toBeVisible();
+}
+
+export async function tickAllItems(app: AppDriver) {
+  const checkboxes = app.page.getByRole('checkbox');
+  await expect(app.getText(app.t('checklists.hint'))).toBeVisible();
+  for (const checkbox of await checkboxes.all()) {
+    await checkbox.click();
+    await expect(checkbox).toBeChecked();
+  }
+}
+
+export async function fetchServerFields(account: TestAccount, recordId: string) {
+  return (await pullAllRecords(account)).find(record => record.id === recordId)?.fields;
+}
