@@ -49,7 +49,11 @@ export function Banner({
           </Text>
         ) : null}
         <Text style={styles.message}>{message}</Text>
-        {action && <Button compact variant="secondary" {...action} />}
+        {action && (
+          <Stack style={styles.action}>
+            <Button compact variant="secondary" {...action} />
+          </Stack>
+        )}
       </Stack>
     </Row>
   );
@@ -58,4 +62,5 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.control, padding: spacing.md },
   message: { lineHeight: 20 },
+  action: { marginTop: spacing.xs },
 });

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-  group: { rowGap: 0 },
+  group: { gap: 0, columnGap: spacing.sm },
 });

@@ -80,6 +80,8 @@ export function PickerField({
 const styles = StyleSheet.create({
   outline: {
     gap: 0,
+    // Matches the room that Paper's outlined input leaves for its label.
+    marginTop: 6,
     borderWidth: 1.5,
     borderColor: colors.borderStrong,
     borderRadius: radii.control,
