@@ -213,6 +213,12 @@ describe('cleanup job', () => {
     expect(await getUsedBytes(account)).toBe(0);
   });
 
+  test('keeps the files of an owner that the database does not know', async () => {
+    await server.db.delete(users).where(eq(users.id, account.user.id));
+    await runCleanupAfter(100);
+    expect(await readdir(getOwnerDirectory())).toEqual([attachment.storageKey]);
+  });
+
   test('removes content whose row was never committed', async () => {
     await writeFile(join(getOwnerDirectory(), randomUUID()), buildPdfContent());
     await runCleanupAfter(0);

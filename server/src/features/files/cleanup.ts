@@ -67,8 +67,8 @@ async function cleanOwnerFiles(
   disk: DiskStorage,
   ownerId: string,
 ): Promise<void> {
-  if ((await db.$count(users, eq(users.id, ownerId))) === 0)
-    return disk.removeOwnerDirectory(ownerId);
+  // Account deletion removes its own directory. An unknown owner means an empty or wrong database.
+  if ((await db.$count(users, eq(users.id, ownerId))) === 0) return;
   const runLocked = (task: (account: LockedAccount) => Promise<void>): Promise<void> =>
     db.transaction(async transaction =>
       task({ transaction, user: await lockAccount(transaction, ownerId), now: getNow() }),
