@@ -3,6 +3,7 @@ import { buildCredentialFields } from '../../core/test/support/records';
 import { getAppUrl } from '../../dev/protocol';
 import {
   buildPdfContent,
+  fillStorage,
   getUsedBytes,
   PNG_CONTENT,
   uploadAttachment,
@@ -23,6 +24,11 @@ async function attachFile(
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.getButton(app.t('attachments.sources.files')).click();
   await (await fileChooser).setFiles(file);
+}
+
+async function attachImage(app: AppDriver, name: string) {
+  await attachFile(app, { name, mimeType: 'image/png', buffer: PNG_CONTENT });
+  await expect(app.getText(name)).toBeVisible();
 }
 
 async function signInWithCredential(app: AppDriver, daysToExpiry: number) {
@@ -118,8 +124,7 @@ test('an image attached offline opens offline after a restart', async ({ app }) 
   await signInWithCredential(app, 400);
   await openSavedCredential(app);
   await app.setDeviceState({ isOffline: true });
-  await attachFile(app, { name: 'card.png', mimeType: 'image/png', buffer: PNG_CONTENT });
-  await expect(app.getText('card.png')).toBeVisible();
+  await attachImage(app, 'card.png');
   await app.getButton(app.t('common.save')).click();
   await expect(app.getText(app.t('attachments.status.queued'))).toBeVisible();
 
@@ -127,4 +132,36 @@ test('an image attached offline opens offline after a restart', async ({ app }) 
   await openCredentials(app);
   await app.getButton(/^card\.png/).click();
   await expect(app.page.getByRole('img', { name: 'card.png' })).toBeAttached();
+});
+
+test('saving a form keeps an upload that finished while it was open', async ({ app }) => {
+  await signInWithCredential(app, 400);
+  await openSavedCredential(app);
+  await app.setDeviceState({ isOffline: true });
+  await attachImage(app, 'front.png');
+  await app.getButton(app.t('common.save')).click();
+  await app.getButton(/A1\/A3 certificate/).click();
+  await app.setDeviceState({ isOffline: false });
+  await expect(app.getButton(/^front\.png Uploaded/)).toBeVisible();
+
+  await app.setDeviceState({ isOffline: true });
+  await attachImage(app, 'back.png');
+  await app.getButton(app.t('common.save')).click();
+  await expect(app.getButton(/^back\.png Waiting to upload/)).toBeVisible();
+  await expect(app.getButton(/^front\.png Uploaded/)).toBeVisible();
+});
+
+test('a file over the storage quota opens Plans and stays attached', async ({ app }) => {
+  const account = await app.createPilot();
+  await createRecord(account, 'credential', buildCredentialFields());
+  await fillStorage(app.server, account, { freeBytes: 0 });
+  await app.signIn(account);
+  await openSavedCredential(app);
+  await attachFile(app, { name: 'card.png', mimeType: 'image/png', buffer: PNG_CONTENT });
+  await expect(app.page.getByRole('heading', { name: 'Plans', exact: true })).toBeVisible();
+  await app.getButton(app.t('common.back')).click();
+  await expect(app.getText('card.png')).toBeVisible();
+  await app.getButton(app.t('common.save')).click();
+  await expect(app.getText(app.t('attachments.status.storageFull'))).toBeVisible();
+  await app.saveScreenshot('credentials-storage-full');
 });

@@ -1,8 +1,6 @@
 import { MAX_FILE_BYTES, MS_PER_MINUTE } from '@vencejo/core';
-import type { FileRef } from '@vencejo/core';
 import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { mergeAttachments } from '../../mobile/src/features/attachments/recordAttachments';
 import { users } from '../../server/src/db/schema/users';
 import { buildPdfContent, fillStorage, getUsedBytes } from '../../server/test/support/fileRequests';
 import { startTestServer } from '../../server/test/support/testServer';
@@ -184,36 +182,5 @@ describe('local copies', () => {
     await client.sync();
     expect(client.store.listRecords('credential')).toEqual([]);
     expect(await client.files.hasLocalCopy(attachment)).toBe(true);
-  });
-});
-
-describe('mergeAttachments', () => {
-  function buildAttachment(id: string, storageKey: string | null = null): FileRef {
-    return {
-      id,
-      storageKey,
-      name: id,
-      mime: 'image/png',
-      sizeBytes: 1,
-      uploadState: storageKey ? 'done' : 'queued',
-    };
-  }
-  const [first, second, third] = [
-    buildAttachment('first'),
-    buildAttachment('second'),
-    buildAttachment('third'),
-  ];
-
-  test('keeps an upload that finished while the form was open', () => {
-    const uploaded = buildAttachment('first', 'key');
-    expect(mergeAttachments([uploaded], [first], [first, second])).toEqual([uploaded, second]);
-  });
-
-  test('applies a removal and keeps an addition from another phone', () => {
-    expect(mergeAttachments([first, third], [first], [])).toEqual([third]);
-  });
-
-  test('does not restore an attachment that another phone removed', () => {
-    expect(mergeAttachments([], [first], [first, second])).toEqual([second]);
   });
 });

@@ -1,5 +1,5 @@
-import { diffFields } from '@vencejo/core';
-import type { Entity, EntityFields, EntityInput, EntityRecord } from '@vencejo/core';
+import { isSameValue, mergeListField } from '@vencejo/core';
+import type { Entity, EntityFields, EntityInput, EntityRecord, Fields } from '@vencejo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation, showToast } from '../../feedback';
@@ -7,21 +7,23 @@ import { useDiscardGuard, useRootNavigation } from '../../hooks';
 import { useRecordStore } from '../../store';
 import type { RecordPatch } from '../../store';
 
-/** Returns the fields that must be merged with the stored record instead of replacing its values. */
-type FieldMerger<E extends Entity> = (
-  current: EntityRecord<E>,
-  initial: EntityRecord<E>,
-) => RecordPatch<E>;
-
 interface RecordEditor<E extends Entity> {
   /** Creates the record or stores the fields that differ from `initial`, and resolves to its id. */
-  saveRecord(
-    values: EntityFields<E> & EntityInput<E>,
-    mergeFields?: FieldMerger<E>,
-  ): Promise<string>;
+  saveRecord(values: EntityFields<E> & EntityInput<E>): Promise<string>;
   /** Asks first, then deletes the record and closes the screen. */
   deleteRecord(confirmation: { title: string; message: string }): Promise<void>;
   releaseGuard(): void;
+}
+
+/** The fields that the form changed. Lists keep what changed in `current` while it was open. */
+function createPatch(initial: Fields, edited: Fields, current: Fields): Fields {
+  const patch: Fields = {};
+  for (const [name, value] of Object.entries(edited)) {
+    if (isSameValue(value, initial[name])) continue;
+    const versions = { base: initial[name], preferred: value, other: current[name] };
+    patch[name] = mergeListField(name, versions)?.items ?? value;
+  }
+  return patch;
 }
 
 /** The record as it was when the screen opened, so that a sync cannot disturb a form. */
@@ -45,22 +47,21 @@ export function useRecordEditor<E extends Entity>(
   const navigation = useRootNavigation();
   const { releaseGuard } = useDiscardGuard(hasUnsavedInput);
 
-  const writeRecord: RecordEditor<E>['saveRecord'] = async (values, mergeFields) => {
+  async function writeRecord(values: EntityFields<E> & EntityInput<E>): Promise<string> {
     // A record that was deleted elsewhere meanwhile is saved as a new one, so the input survives.
     if (!initial || !store.getRecord(entity, initial.id)) return store.createRecord(entity, values);
-    const changedFields = diffFields(entity, initial, values)?.fields;
     await store.updateRecord(
       entity,
       initial.id,
-      current => ({ ...changedFields, ...mergeFields?.(current, initial) }) as RecordPatch<E>,
+      current => createPatch(initial, values, current) as RecordPatch<E>,
     );
     return initial.id;
-  };
+  }
 
   return {
     releaseGuard,
-    async saveRecord(values, mergeFields) {
-      const id = await writeRecord(values, mergeFields);
+    async saveRecord(values) {
+      const id = await writeRecord(values);
       releaseGuard();
       showToast(t('common.saved'));
       return id;

@@ -3,7 +3,7 @@ import type { FileRef } from '@vencejo/core';
 import type { ApiClient } from '../../api/client';
 import { getFileUrl } from '../../api/files';
 import type { Device, PickedFile } from '../../device/types';
-import { getAccountPath } from '../../store/accountStorage';
+import { getAttachmentsDirectory } from '../../store/accountStorage';
 import type { RecordStore } from '../../store/RecordStore';
 import { listRecordAttachments, listRestorableAttachments } from './recordAttachments';
 
@@ -29,7 +29,7 @@ export class AttachmentFiles {
     private readonly api: ApiClient,
     private readonly store: RecordStore,
   ) {
-    this.directory = getAccountPath(store.userId, 'attachments');
+    this.directory = getAttachmentsDirectory(store.userId);
   }
 
   /** Copies a picked file into the app's storage, where the system cannot purge it. */

@@ -91,10 +91,13 @@ export class UploadQueue {
 
   /** Resolves to the pending items whose file is on this phone, and marks the others as remote. */
   private async locatePendingItems(): Promise<RecordAttachment[]> {
+    const { store, files } = this.dependencies;
     const localItems: RecordAttachment[] = [];
     const remoteIds: string[] = [];
     for (const item of this.listPendingItems()) {
-      if (await this.dependencies.files.hasLocalCopy(item.attachment)) localItems.push(item);
+      const isLocal =
+        store.isOwnRecord(item.recordId) && (await files.hasLocalCopy(item.attachment));
+      if (isLocal) localItems.push(item);
       else remoteIds.push(item.attachment.id);
     }
     this.state.setState({ remoteIds });

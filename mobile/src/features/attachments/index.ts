@@ -1,4 +1,4 @@
 export { AttachmentsProvider, useAttachmentFiles } from './AttachmentsProvider';
 export { AttachmentRow } from './components/AttachmentRow';
 export { AttachmentsField } from './components/AttachmentsField';
-export { isImageAttachment, mergeAttachments } from './recordAttachments';
+export { isImageAttachment } from './recordAttachments';

@@ -33,23 +33,6 @@ export function listRestorableAttachments({ server, queue, lostEdit }: RecordEnt
   );
 }
 
-/**
- * Applies a form's additions and removals, from `initial` to `edited`, to the record's `current`
- * list. Uploads that finished, and changes that synced, while the form was open are kept.
- */
-export function mergeAttachments(
-  current: FileRef[],
-  initial: FileRef[],
-  edited: FileRef[],
-): FileRef[] {
-  const hasId = (list: FileRef[], id: string): boolean =>
-    list.some(attachment => attachment.id === id);
-  return [
-    ...current.filter(({ id }) => hasId(edited, id) || !hasId(initial, id)),
-    ...edited.filter(({ id }) => !hasId(initial, id) && !hasId(current, id)),
-  ];
-}
-
 export function isImageAttachment({ mime }: FileRef): boolean {
   return mime.startsWith('image/');
 }

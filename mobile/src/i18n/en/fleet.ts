@@ -57,7 +57,7 @@ export const fleet = {
     massHint: 'The maker’s maximum (MTOM), with battery and accessories.',
     hasCamera: 'Has a camera',
     hasCameraHint: 'Or another sensor that can record people.',
-    isToyHint: 'Only if the maker says so. Most C0 drones are not toys.',
+    isToyHint: 'Only if the maker says so.',
     implausibleMass: {
       title: 'Too heavy for class {{classMark}}',
       message: 'A {{classMark}} drone weighs less than {{limit}}. Check the label and the mass.',
@@ -104,6 +104,7 @@ export const fleet = {
   },
   detail: {
     flownTime: 'Time flown',
+    partialFlownTime: 'This counts only your flights. Your team’s admins see the drone’s total.',
     lastMaintenance: 'Last maintenance',
     tabs: { maintenance: 'Maintenance', details: 'Details and rules' },
     historyPdf: 'History PDF',

@@ -37,7 +37,7 @@ export const fleet: typeof english = {
       },
       traits: {
         title: 'Clase y masa',
-        hint: 'Busca en el dron una etiqueta de C0 a C6. Los antiguos y los de construcción privada no la llevan.',
+        hint: 'Busca en el dron una etiqueta de C0 a C6. Los antiguos y los caseros no la llevan.',
       },
       requirements: {
         title: 'Qué necesita este dron',
@@ -56,10 +56,10 @@ export const fleet: typeof english = {
       use: 'Usarlo en este vuelo',
     },
     massGrams: 'Masa al despegue (g)',
-    massHint: 'La máxima del fabricante (MTOM), con batería y accesorios.',
+    massHint: 'La máxima (MTOM), con batería y accesorios.',
     hasCamera: 'Lleva cámara',
     hasCameraHint: 'U otro sensor que pueda grabar a personas.',
-    isToyHint: 'Solo si lo indica el fabricante. La mayoría de los C0 no lo son.',
+    isToyHint: 'Solo si lo indica el fabricante.',
     implausibleMass: {
       title: 'Demasiado pesado para la clase {{classMark}}',
       message: 'Un dron {{classMark}} pesa menos de {{limit}}. Revisa la etiqueta y la masa.',
@@ -106,6 +106,8 @@ export const fleet: typeof english = {
   },
   detail: {
     flownTime: 'Tiempo de vuelo',
+    partialFlownTime:
+      'Solo cuenta tus vuelos. Los administradores del equipo ven el total del dron.',
     lastMaintenance: 'Último trabajo',
     tabs: { maintenance: 'Mantenimiento', details: 'Datos y normas' },
     historyPdf: 'Historial en PDF',

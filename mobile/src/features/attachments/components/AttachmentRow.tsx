@@ -113,6 +113,6 @@ export function AttachmentRow({ attachment, onRemove }: AttachmentRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.md },
   target: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { MissingRecordScreen } from '../../../components/common';
 import { useInitialRecord, useRecordEditor, useSchemaForm } from '../../../components/form';
 import type { ScreenProps } from '../../../navigation/types';
-import { mergeAttachments } from '../../attachments';
 import { CredentialFormView } from './CredentialFormScreen.view';
 
 export function CredentialFormScreen({
@@ -29,19 +28,12 @@ export function CredentialFormScreen({
   if (credentialId && !credential)
     return <MissingRecordScreen title={t('credentials.editTitle')} />;
 
-  const submitForm = form.handleSubmit(async values => {
-    await editor.saveRecord(values, (current, initial) => ({
-      attachments: mergeAttachments(current.attachments, initial.attachments, values.attachments),
-    }));
-    navigation.goBack();
-  });
-
   return (
     <CredentialFormView
       control={form.control}
       credentialId={credentialId}
       isEditing={credential !== undefined}
-      onSubmit={submitForm}
+      onSubmit={form.handleSubmit(values => editor.saveRecord(values).then(navigation.goBack))}
       onDelete={() =>
         editor.deleteRecord({
           title: t('credentials.deleteTitle'),

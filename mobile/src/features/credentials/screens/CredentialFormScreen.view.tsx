@@ -10,6 +10,7 @@ import {
 } from '../../../components/form';
 import type { RecordFormActions, SchemaForm } from '../../../components/form';
 import { AttachmentsField } from '../../attachments';
+import { RecordSyncNotice } from '../../sync';
 
 interface CredentialFormViewProps extends RecordFormActions {
   control: SchemaForm<typeof credentialSchema>['control'];
@@ -28,6 +29,7 @@ export function CredentialFormView({
       title={t(actions.isEditing ? 'credentials.editTitle' : 'credentials.add')}
       deleteLabel={t('credentials.delete')}
     >
+      {credentialId !== undefined && <RecordSyncNotice recordId={credentialId} />}
       <FormChipGroup
         control={control}
         name="type"

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Header, Screen } from '../../../components/common';
 import { Banner, Button, IconButton, TabStrip } from '../../../components/ui';
+import { RecordSyncNotice } from '../../sync';
 import { ActionsSection } from '../components/detail/ActionsSection';
 import type { ActionsSectionProps } from '../components/detail/ActionsSection';
 import { DroneSpecification } from '../components/detail/DroneSpecification';
@@ -70,6 +71,7 @@ export function DroneDetailView(props: DroneDetailViewProps): ReactNode {
 
   return (
     <Screen scrollRef={scrollRef} header={header} footer={canEdit && <Button {...mainAction} />}>
+      <RecordSyncNotice recordId={drone.id} />
       {!canEdit && <Banner tone="neutral" icon={Lock} message={t('fleet.detail.readOnly')} />}
       {isRetired && (
         <Banner tone="neutral" icon={Archive} message={t('fleet.detail.retiredNotice')} />

@@ -49,7 +49,6 @@ export function TraitsStep({ control, traits }: TraitsStepProps): ReactNode {
         label={t('fleet.wizard.massGrams')}
         hint={t('fleet.wizard.massHint')}
       />
-      {traits && <MassWarning traits={traits} />}
       <DividedList>
         <FormSwitchRow
           control={control}
@@ -66,6 +65,7 @@ export function TraitsStep({ control, traits }: TraitsStepProps): ReactNode {
           />
         )}
       </DividedList>
+      {traits && <MassWarning traits={traits} />}
       {traits && <RequirementSummary traits={traits} />}
     </>
   );
