@@ -7,7 +7,6 @@ import type { Billing, KeyValueStorage, PurchaseResult } from '../../device/type
 import type { ActiveAccount } from '../../session/SessionManager';
 import { getAccountPath } from '../../store/accountStorage';
 import { getCurrentPlan } from './localUsage';
-import { updateAccount } from './updateAccount';
 
 export interface PurchaseScope extends Pick<ActiveAccount, 'api' | 'store' | 'sync'> {
   billing: Billing;
@@ -73,8 +72,10 @@ async function submitReceipt(
   receipt: StoreReceipt,
 ): Promise<VerificationOutcome> {
   try {
-    await updateAccount(scope, api => verifyReceipt(api, receipt));
-    return 'activated';
+    const { user } = await verifyReceipt(scope.api, receipt);
+    // The sync delivers the new plan and sends the changes that the old one held.
+    await scope.sync.syncNow();
+    return isHigherPlan(user.plan, getCurrentPlan(scope.store)) ? 'unconfirmed' : 'activated';
   } catch (error) {
     return OUTCOMES_BY_ERROR_CODE[toApiError(error).code] ?? 'unconfirmed';
   }

@@ -7,7 +7,7 @@ export const plans = {
     drones: 'Active drones',
     flights: 'Flights',
     reports: 'PDF reports',
-    questions: 'Questions',
+    questions: 'Assistant questions',
     storage: 'File storage',
     seats: 'Team seats',
   },

@@ -9,8 +9,8 @@ export const plans: typeof english = {
     drones: 'Drones activos',
     flights: 'Vuelos',
     reports: 'Informes PDF',
-    questions: 'Preguntas',
-    storage: 'Espacio',
+    questions: 'Preguntas al asistente',
+    storage: 'Espacio para archivos',
     seats: 'Plazas de equipo',
   },
   remaining: {
@@ -52,7 +52,7 @@ export const plans: typeof english = {
     amount: '{{used}} de {{max}}',
     unlimitedAmount: '{{used}} · sin límite',
     reset: 'Vuelos, informes y preguntas se reinician el {{date}} a las 00:00, hora peninsular.',
-    fromTeam: 'Tienes Business a través de tu equipo, que comparte su espacio.',
+    fromTeam: 'Tienes Business a través de tu equipo, que comparte el espacio para archivos.',
     lastKnown:
       'Sin conexión con el servidor. Este es el último consumo conocido más lo hecho en este móvil.',
   },

@@ -77,7 +77,7 @@ export function useCheckout(selectedPlan: PaidPlanId | undefined): Checkout {
     canRestore,
     onPurchase: planId =>
       operation.mutateAsync(active => purchasePlan(active, planId).then(trackOpenOutcome)),
-    onRestore: () => operation.mutateAsync(restorePurchases),
+    onRestore: () => operation.mutateAsync(restorePurchases).then(() => openPurchase.refetch()),
     onRetry: () => Promise.all([refetchPrices(), openPurchase.refetch()]),
   };
 }

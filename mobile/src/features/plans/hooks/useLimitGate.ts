@@ -6,12 +6,10 @@ import {
 } from '@vencejo/core';
 import type { Flight, LimitId } from '@vencejo/core';
 import { useEffect, useRef } from 'react';
-import { fetchAccount } from '../../../api/account';
 import { hasErrorCode } from '../../../api/errors';
 import { useRootNavigation } from '../../../hooks';
 import { useActiveAccount } from '../../../session';
 import { getCurrentPlan, hasAllowance } from '../localUsage';
-import { updateAccount } from '../updateAccount';
 
 interface LimitGate {
   /** Resolves to true if the plan has room for `amount` more, at once or after an upgrade. */
@@ -47,8 +45,7 @@ function useWaitForFocus(): () => Promise<boolean> {
 /** At a limit, opens Plans over the calling screen, which stays mounted with its draft. */
 export function useLimitGate(): LimitGate {
   const navigation = useRootNavigation();
-  const account = useActiveAccount();
-  const { store, sync } = account;
+  const { store, sync } = useActiveAccount();
   const waitForFocus = useWaitForFocus();
 
   async function offerUpgrade(reason: LimitId, amount: number): Promise<boolean> {
@@ -77,7 +74,7 @@ export function useLimitGate(): LimitGate {
       if (!hasErrorCode(error, PLAN_LIMIT_CODE)) throw error;
       const { limit } = limitViolationSchema.parse(error.details);
       // The phone's copy can predate a downgrade, or usage from another phone.
-      await updateAccount(account, fetchAccount);
+      await sync.syncNow();
       return (await offerUpgrade(limit, 1)) ? runWithinLimit(action) : null;
     }
   }

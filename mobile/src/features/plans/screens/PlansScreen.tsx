@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import {
   computeAllowance,
   isHigherPlan,
@@ -11,7 +10,7 @@ import {
 import type { PlanId, Usage } from '@vencejo/core';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { fetchAccount } from '../../../api/account';
+import { useStore } from 'zustand';
 import { useFormatter } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { useActiveAccount } from '../../../session';
@@ -19,24 +18,21 @@ import { useUser } from '../../../store';
 import type { UsageSummary } from '../components/UsageSection';
 import { useLocalUsage } from '../hooks/useAllowance';
 import { useCheckout } from '../hooks/useCheckout';
-import { updateAccount } from '../updateAccount';
 import { PlansView } from './PlansScreen.view';
 
 function useUsageSummary({ used, resetsAt }: Usage): UsageSummary {
   const formatter = useFormatter();
-  const account = useActiveAccount();
+  const { sync } = useActiveAccount();
   const { plan, role } = useUser();
-  const { isError } = useQuery({
-    queryKey: ['account'],
-    queryFn: () => updateAccount(account, fetchAccount),
-  });
+  const isCurrent = useStore(sync.status, status => status.error === null);
+  useEffect(() => void sync.syncNow(), [sync]);
   const allowances = LIMIT_IDS.map(limit => computeAllowance(plan, limit, used[limit]));
   return {
     plan,
     allowances: allowances.filter(allowance => allowance.max !== 0),
     resetDate: formatter.formatDate(resetsAt, MADRID_TIME_ZONE),
     isPlanFromTeam: plan === 'business' && role !== null && role !== 'owner',
-    isCurrent: !isError,
+    isCurrent,
   };
 }
 
