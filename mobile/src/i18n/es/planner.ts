@@ -1,3 +1,121 @@
 import type { planner as english } from '../en/planner';
 
-export const planner: typeof english = {};
+export const planner: typeof english = {
+  title: 'Planificador de vuelo',
+  notamPortal: 'Portal NOTAM',
+  undo: 'Deshacer',
+  clearPolygon: 'Borrar el polígono',
+  showArea: 'Ver',
+  cornerCount_one: '{{count}} vértice',
+  cornerCount_other: '{{count}} vértices',
+  map: {
+    label: 'Mapa del área de vuelo y las zonas del espacio aéreo',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    attribution: '© OpenStreetMap, IGN',
+    credits:
+      'Mapa base: © colaboradores de OpenStreetMap, IGN, GeoNames, OurAirports y Natural Earth. Sus carreteras y costas son aproximadas.',
+  },
+  tools: {
+    label: 'Qué hace un toque en el mapa',
+    circle: 'Círculo',
+    polygon: 'Polígono',
+    zones: 'Zonas',
+  },
+  hints: {
+    placeCircle: 'Toca el mapa donde vayas a volar.',
+    moveCircle: 'Toca para mover el círculo. Mantén para ver zonas.',
+    startPolygon: 'Toca el mapa para añadir al menos 3 vértices.',
+    extendPolygon: 'Toca para añadir vértices. Arrastra uno para moverlo o tócalo para borrarlo.',
+    zones: 'Toca el mapa para ver las zonas de ese punto.',
+    corner: 'Vértice {{number}}: {{coordinates}}',
+    offScreen: 'El área comprobada no está a la vista.',
+  },
+  areaErrors: {
+    radiusTooSmall: 'El radio debe ser de al menos {{minRadius}}.',
+    radiusTooLarge: 'El radio superaría el límite de {{maxRadius}}.',
+    tooFewVertices: 'Un polígono necesita al menos 3 vértices.',
+    tooManyVertices: 'Un polígono admite como máximo {{maxVertexCount}} vértices.',
+    ringNotClosed: 'El contorno no está cerrado.',
+    selfIntersecting: 'Los lados de un polígono no pueden cruzarse.',
+    zeroArea: 'Los vértices están alineados y no encierran ningún área.',
+    areaTooLarge: 'Esta área mide {{area}}. Debe ser menor de {{maxArea}}.',
+  },
+  unchecked: { title: 'Espacio aéreo sin comprobar', hint: 'Dibuja un área de vuelo válida.' },
+  quantity: {
+    decrease: 'Reducir',
+    increase: 'Aumentar',
+    presets: 'Valores habituales',
+    range: 'Introduce un número entre {{min}} y {{max}}.',
+  },
+  radius: { title: 'Radio', field: 'Radio (m)', value: '{{radius}} de radio' },
+  height: {
+    label: 'Altura',
+    title: 'Altura máxima',
+    field: 'Sobre el terreno ({{unit}})',
+    aboveOpenLimit: 'Volar a más de {{limit}} requiere la categoría específica.',
+  },
+  time: {
+    title: 'Fecha y hora',
+    date: 'Fecha',
+    start: 'Inicio',
+    duration: 'Duración (min)',
+    past: 'Esa hora de inicio ya ha pasado. Los NOTAM que han terminado no se comprueban.',
+  },
+  layers: {
+    title: 'Capas del mapa',
+    hint: 'Las capas ocultas también se comprueban.',
+    needsZoom: 'Acerca el mapa para ver esta capa.',
+    zoomInToSee: 'Acerca el mapa para ver: {{layers}}',
+    hiddenCount_one: '{{count}} capa oculta, que también se comprueba',
+    hiddenCount_other: '{{count}} capas ocultas, que también se comprueban',
+    stale: 'Las zonas del mapa están desactualizadas.',
+    incomplete: 'No se han podido cargar todas las zonas.',
+  },
+  location: {
+    action: 'Mi ubicación',
+    planHere: 'Usar mi ubicación',
+    locating: 'Buscando tu ubicación…',
+    coarse: 'Tu ubicación es aproximada (±{{accuracy}}). Mueve el círculo adonde vayas a volar.',
+    missing: 'Tu ubicación no está disponible. Busca el lugar donde vas a volar.',
+    unavailable: 'No se ha encontrado tu ubicación. Comprueba que está activada o busca el lugar.',
+    deniedTitle: 'Sin acceso a la ubicación',
+    deniedMessage:
+      'Permite que Vencejo use tu ubicación en los ajustes del móvil, o busca el lugar.',
+    openSettings: 'Abrir ajustes',
+  },
+  search: {
+    title: 'Buscar un lugar',
+    field: 'Lugar o coordenadas',
+    hint: 'Escribe una localidad, un aeródromo o su código OACI, o pega unas coordenadas como 40.4168, -3.7038.',
+    loading: 'Buscando…',
+    emptyTitle: 'No hay resultados',
+    emptyHint: 'Revisa lo que has escrito o prueba con la localidad más cercana.',
+    failedTitle: 'La búsqueda no está disponible',
+    failedHint: 'Comprueba tu conexión. Las coordenadas funcionan sin ella.',
+    ambiguous:
+      'Estas coordenadas pueden leerse de varias formas. Escríbelas así: 40.4168, -3.7038.',
+    outOfRange:
+      'Estas coordenadas están fuera de rango. La latitud llega a 90°, la longitud a 180°, y los minutos y segundos a 59.',
+    swapped: 'La longitud parece ir primero, así que se han intercambiado los dos números.',
+    addressesDown: 'Ahora mismo no se pueden buscar direcciones.',
+  },
+  planAgain: { action: 'Repetir', title: 'Repetir un vuelo' },
+  import: {
+    action: 'Importar',
+    title: 'Elige el área de vuelo',
+    unnamed: 'Área {{number}}',
+    waypointCircle: 'Círculo alrededor de los waypoints',
+    filledHoles: '{{size}}. Sus huecos cuentan como parte del área.',
+    pickerUnavailable: 'El móvil no ha podido abrir tus archivos.',
+    errors: {
+      fileTooLarge:
+        'Ese archivo ocupa más de {{limit}} descomprimido. Exporta solo el área de vuelo.',
+      unsupportedFormat: 'Ese archivo no es KML, KMZ ni GeoJSON.',
+      malformedFile: 'Ese archivo está dañado o incompleto. Vuelve a exportarlo.',
+      invalidCoordinates:
+        'Ese archivo tiene coordenadas que no son grados de longitud y latitud. Expórtalo en WGS 84.',
+      noGeometry: 'Ese archivo no tiene ningún contorno, ruta ni punto.',
+    },
+  },
+};

@@ -1,6 +1,60 @@
+import type { Flight, ImportedArea } from '@vencejo/core';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { Header, Screen } from '../../../components/common';
+import { useTranslation } from 'react-i18next';
+import { MissingRecordScreen } from '../../../components/common';
+import { useOpenUrl, useRootNavigation } from '../../../hooks';
+import type { ScreenProps } from '../../../navigation/types';
+import { useRecord } from '../../../store';
+import type { OpenSheet } from '../components/PlannerSheet';
+import { useAreaFilePicker } from '../hooks/useAreaFilePicker';
+import { usePlanner } from '../hooks/usePlanner';
+import { PlannerScreenView } from './PlannerScreen.view';
 
-export function PlannerScreen(): ReactNode {
-  return <Screen header={<Header title="Planner" />} />;
+/** ENAIRE's ICARO XXI. */
+const NOTAM_PORTAL_URL = 'https://notampib.enaire.es/icaro';
+
+/** An outline that is used as it stands in the file needs no confirmation. */
+function isUnalteredOutline({ area, error, hasFilledHoles }: ImportedArea): boolean {
+  return area.type === 'Polygon' && error === null && !hasFilledHoles;
+}
+
+function LoadedPlanner(flights: { flight?: Flight; initialTemplate?: Flight }): ReactNode {
+  const navigation = useRootNavigation();
+  const openUrl = useOpenUrl();
+  const pickAreaFile = useAreaFilePicker();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const planner = usePlanner({
+    ...flights,
+    onLocationMissing: () => setSheet(current => current ?? { name: 'search' }),
+  });
+
+  async function importArea(): Promise<void> {
+    const areas = await pickAreaFile();
+    const [firstArea] = areas;
+    if (!firstArea) return;
+    if (areas.length === 1 && isUnalteredOutline(firstArea))
+      planner.site.loadArea(firstArea.area, firstArea.name);
+    else setSheet({ name: 'importedAreas', areas });
+  }
+
+  return (
+    <PlannerScreenView
+      planner={planner}
+      sheet={sheet}
+      onSheetChange={setSheet}
+      onBack={navigation.goBack}
+      onImport={importArea}
+      onOpenNotamPortal={() => openUrl(NOTAM_PORTAL_URL)}
+    />
+  );
+}
+
+export function PlannerScreen({ route }: ScreenProps<'Planner'>): ReactNode {
+  const { t } = useTranslation();
+  const { flightId, templateFlightId } = route.params ?? {};
+  const flight = useRecord('flight', flightId);
+  const template = useRecord('flight', templateFlightId);
+  if (flightId && !flight) return <MissingRecordScreen title={t('planner.title')} />;
+  return <LoadedPlanner flight={flight} initialTemplate={template} />;
 }

@@ -1,0 +1,26 @@
+import type { LayerStates } from '@vencejo/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE } from './floatingStyles';
+
+export function MapAttribution({ layers = {} }: { layers?: LayerStates }): ReactNode {
+  const { t } = useTranslation();
+  const zoneCredits = new Set(Object.values(layers).flatMap(layer => layer.attribution ?? []));
+  return (
+    <Text
+      variant="caption"
+      tone="neutral"
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      style={styles.attribution}
+    >
+      {[t('planner.map.attribution'), ...zoneCredits].join(' · ')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  attribution: { fontSize: 10, lineHeight: 12, paddingVertical: spacing.xs, pointerEvents: 'none' },
+});

@@ -1,0 +1,104 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Layers from 'lucide-react-native/icons/layers';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon, IconButton, Row, Text, Touchable } from '../../../components/ui';
+import { radii, spacing } from '../../../theme';
+import { floatingStyles, MAX_CONTROL_FONT_SCALE } from './floatingStyles';
+
+interface MapTopBarProps {
+  placeName: string | undefined;
+  onBack(): void;
+  onSearch(): void;
+  onOpenLayers(): void;
+  onOpenNotamPortal(): unknown;
+  onImport(): unknown;
+  /** Absent when there is no flight to plan again. */
+  onPlanAgain?(): void;
+}
+
+function Shortcut({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: LucideIcon;
+  label: string;
+  onPress(): unknown;
+}): ReactNode {
+  return (
+    <Touchable onPress={onPress}>
+      <Row gap="xs" style={[floatingStyles.surface, styles.shortcut]}>
+        <Icon icon={icon} size={14} color="text" />
+        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function MapTopBar({
+  placeName,
+  onBack,
+  onSearch,
+  onOpenLayers,
+  onOpenNotamPortal,
+  onImport,
+  onPlanAgain,
+}: MapTopBarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Row style={floatingStyles.passThrough}>
+        <IconButton floating icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
+        <Touchable
+          aria-label={t('planner.search.title')}
+          onPress={onSearch}
+          style={[floatingStyles.surface, styles.search]}
+        >
+          <Row>
+            <Icon icon={Search} size={18} />
+            <Text
+              variant={placeName ? 'bodyStrong' : 'body'}
+              color={placeName ? 'text' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
+              {placeName || t('planner.search.title')}
+            </Text>
+          </Row>
+        </Touchable>
+        <IconButton
+          floating
+          icon={Layers}
+          label={t('planner.layers.title')}
+          onPress={onOpenLayers}
+        />
+      </Row>
+      <Row wrap style={[floatingStyles.passThrough, styles.shortcuts]}>
+        <Shortcut
+          icon={ExternalLink}
+          label={t('planner.notamPortal')}
+          onPress={onOpenNotamPortal}
+        />
+        <Shortcut icon={FileUp} label={t('planner.import.action')} onPress={onImport} />
+        {onPlanAgain && (
+          <Shortcut icon={Repeat} label={t('planner.planAgain.action')} onPress={onPlanAgain} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1, borderRadius: radii.pill, paddingHorizontal: spacing.lg },
+  shortcuts: { rowGap: 0 },
+  shortcut: { borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useMemo, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GuidanceNotice } from '../../../components/common';
+import { useHardwareBack } from '../../../hooks';
+import { colors, radii, sizes, spacing } from '../../../theme';
+import { floatingStyles } from './floatingStyles';
+
+const HANDLE_HEIGHT = 16;
+/** Keeps the search bar in view above the expanded sheet. */
+const TOP_CLEARANCE = sizes.touchTarget + 2 * spacing.sm;
+
+interface VerdictSheetProps {
+  collapsedHeight: number;
+  /** Reports the height that fits the summary, which grows with its text. */
+  onCollapsedHeightChange(height: number): void;
+  renderSummary(toggleSheet: () => void): ReactNode;
+  details: ReactNode;
+}
+
+function SheetHandle(): ReactNode {
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+    </View>
+  );
+}
+
+/** The draggable sheet: a summary when collapsed, with the details below it when expanded. */
+export function VerdictSheet({
+  collapsedHeight,
+  onCollapsedHeightChange,
+  renderSummary,
+  details,
+}: VerdictSheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
+  const toggleSheet = (): void => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1);
+  useHardwareBack(isExpanded ? toggleSheet : undefined);
+
+  function handleSummaryLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isExpanded) onCollapsedHeightChange(HANDLE_HEIGHT + nativeEvent.layout.height);
+  }
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      snapPoints={snapPoints}
+      topInset={insets.top + TOP_CLEARANCE}
+      handleComponent={SheetHandle}
+      backgroundComponent={null}
+      style={[floatingStyles.surface, styles.sheet]}
+      onAnimate={(_fromIndex, toIndex) => setIsExpanded(toIndex > 0)}
+      onChange={index => setIsExpanded(index > 0)}
+    >
+      <BottomSheetScrollView>
+        <View onLayout={handleSummaryLayout} style={styles.summary}>
+          {renderSummary(toggleSheet)}
+          {/* The details end with their own notice. */}
+          {!isExpanded && <GuidanceNotice />}
+        </View>
+        <View aria-hidden={!isExpanded} style={styles.details}>
+          {details}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grabber: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
+  summary: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  details: { padding: spacing.md },
+});

@@ -1,0 +1,96 @@
+import type { Flight } from '@vencejo/core';
+import { useMemo, useState } from 'react';
+import { useRecords, useRecordStore } from '../../../store';
+import { useAirspaceCheck } from '../../airspace';
+import type { AirspaceResult } from '../../airspace';
+import { useAreaEditor } from './useAreaEditor';
+import type { AreaEditor } from './useAreaEditor';
+import { useDeviceLocation } from './useDeviceLocation';
+import type { DeviceLocation } from './useDeviceLocation';
+import { usePlannerMap } from './usePlannerMap';
+import type { PlannerMap } from './usePlannerMap';
+import { usePlanSettings } from './usePlanSettings';
+import type { PlanSettings } from './usePlanSettings';
+import { usePlanSite } from './usePlanSite';
+import type { PlanSite } from './usePlanSite';
+import { useSavePlan } from './useSavePlan';
+
+interface PlannerOptions {
+  /** The flight being edited. */
+  flight?: Flight;
+  initialTemplate?: Flight;
+  onLocationMissing(): void;
+}
+
+export interface Planner {
+  editor: AreaEditor;
+  map: PlannerMap;
+  site: PlanSite;
+  location: DeviceLocation;
+  settings: PlanSettings;
+  /** Null while there is no valid area. */
+  airspace: AirspaceResult | null;
+  /** The flights that can be planned again, latest first. */
+  earlierFlights: Flight[];
+  planAgain(flight: Flight): void;
+  isSaving: boolean;
+  savePlan(): void;
+}
+
+function useOwnFlights(): Flight[] {
+  const store = useRecordStore();
+  const flights = useRecords('flight');
+  return useMemo(
+    () =>
+      flights
+        .filter(flight => store.isOwnRecord(flight.id))
+        .sort((a, b) => Date.parse(b.plannedStart) - Date.parse(a.plannedStart)),
+    [store, flights],
+  );
+}
+
+export function usePlanner({
+  flight,
+  initialTemplate,
+  onLocationMissing,
+}: PlannerOptions): Planner {
+  const [template, setTemplate] = useState(initialTemplate);
+  const ownFlights = useOwnFlights();
+  const sourceFlight = flight ?? template;
+  const editor = useAreaEditor(sourceFlight?.geometry);
+  const map = usePlannerMap(editor);
+  const location = useDeviceLocation();
+  const site = usePlanSite(editor, location, onLocationMissing);
+  const settings = usePlanSettings(editor.area, { flight, template });
+
+  const area = editor.error ? null : editor.area;
+  const { maxHeightM, plannedStart, durationMin } = settings;
+  const airspace = useAirspaceCheck(
+    area && { area, maxHeightM, start: plannedStart, durationMin, stored: sourceFlight },
+  );
+  const saving = useSavePlan({
+    checkedPlan:
+      area && airspace && !airspace.isLoading
+        ? { geometry: area, maxHeightM, plannedStart, durationMin, ...airspace.flightFields }
+        : null,
+    flight,
+    template,
+    placeName: site.placeName,
+    hasUnsavedChanges: editor.undoStack.length > 0 || settings.isEdited,
+  });
+
+  return {
+    ...saving,
+    editor,
+    map,
+    site,
+    location,
+    settings,
+    airspace,
+    earlierFlights: flight ? [] : ownFlights,
+    planAgain(earlierFlight) {
+      setTemplate(earlierFlight);
+      site.loadArea(earlierFlight.geometry, earlierFlight.title);
+    },
+  };
+}
