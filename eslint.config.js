@@ -4,6 +4,7 @@ import importX from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
 import tseslint from 'typescript-eslint';
 
 const NATIVE_ONLY_PACKAGES = [
@@ -33,22 +34,32 @@ const BARREL_PACKAGES = ['@turf/turf', 'lucide-react-native'].map(name => ({
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
+const DEVELOPMENT_DIRECTORIES = [
+  './dev',
+  './bench',
+  './test',
+  './core/test',
+  './mobile/test',
+  './server/test',
+];
+
+const FEATURE_BOUNDARIES = readdirSync(new URL('mobile/src/features', import.meta.url)).map(
+  feature => ({
+    target: `./mobile/src/features/!(${feature})/**`,
+    from: `./mobile/src/features/${feature}`,
+    except: ['./index.ts'],
+    message: 'Import another feature through its index.ts.',
+  }),
+);
+
 const IMPORT_BOUNDARIES = [
+  { target: './core/src', from: ['./mobile', './server', ...DEVELOPMENT_DIRECTORIES] },
+  { target: './server/src', from: ['./mobile', ...DEVELOPMENT_DIRECTORIES] },
   {
-    target: './core/src',
-    from: ['./mobile', './server', './dev', './test', './bench', './core/test'],
+    target: ['./mobile/src', './mobile/map', './mobile/*.{js,tsx}'],
+    from: ['./server', ...DEVELOPMENT_DIRECTORIES],
   },
-  { target: './server/src', from: ['./mobile', './dev', './test', './bench', './server/test'] },
-  {
-    target: [
-      './mobile/src',
-      './mobile/map',
-      './mobile/App.tsx',
-      './mobile/registerApp.tsx',
-      './mobile/index.js',
-    ],
-    from: ['./server', './dev', './test', './bench', './mobile/test'],
-  },
+  ...FEATURE_BOUNDARIES,
   {
     target: [
       './mobile/src/!(navigation|features)/**',
@@ -59,7 +70,7 @@ const IMPORT_BOUNDARIES = [
     message: 'Only navigation/ imports screens.',
   },
   {
-    target: './mobile/src/!(device)/**',
+    target: ['./mobile/src/!(device)/**', './mobile/src/device/*', './mobile/*.tsx'],
     from: './mobile/src/device/native/**',
     message: 'Use the Device interface; entry points supply the implementation.',
   },
