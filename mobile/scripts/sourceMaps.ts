@@ -14,7 +14,23 @@ const UNSUPPORTED_API_PATTERN =
   /\bstructuredClone\(|new TextDecoder\b|\.toSorted\(|\b(?:Object|Map)\.groupBy\(|\bArray\.fromAsync\(|new Intl\.(?!Collator|NumberFormat|DateTimeFormat)\w+/g;
 
 /** Uses in libraries that have a fallback or that the app never reaches, by path prefix. */
-const ALLOWED_API_USES: Record<string, string[]> = {};
+const ALLOWED_API_USES: Record<string, string[]> = {
+  // Only for byte input; the app passes strings.
+  'fast-xml-parser/': ['new TextDecoder'],
+  // Falls back to its own decoder.
+  'fflate/': ['new TextDecoder'],
+  // Plurals fall back to one/other, and no string uses the list or relative time formats.
+  'i18next/': [
+    'new Intl.PluralRules',
+    'new Intl.Locale',
+    'new Intl.ListFormat',
+    'new Intl.RelativeTimeFormat',
+  ],
+  // Imports its own implementation.
+  'react-native/src/private/webapis/': ['structuredClone('],
+  // Runs only in browsers.
+  'react-native-reanimated/src/layoutReanimation/web/': ['structuredClone('],
+};
 
 const sourceMapSchema = z.object({
   sources: z.array(z.string()).min(1),

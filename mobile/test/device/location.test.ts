@@ -33,12 +33,10 @@ test('prefers the satellite fix and returns longitude first', async () => {
 });
 
 test('uses the network fix, without prompting, when only approximate location is granted', async () => {
-  jest
-    .mocked(checkMultiple)
-    .mockResolvedValueOnce({
-      [ACCESS_FINE_LOCATION]: 'denied',
-      [ACCESS_COARSE_LOCATION]: 'granted',
-    });
+  jest.mocked(checkMultiple).mockResolvedValueOnce({
+    [ACCESS_FINE_LOCATION]: 'denied',
+    [ACCESS_COARSE_LOCATION]: 'granted',
+  });
   mockProviders({ network: 2000 });
   expect(await location.getCurrentLocation()).toMatchObject({ accuracyM: 2000 });
   expect(requestMultiple).not.toHaveBeenCalled();
