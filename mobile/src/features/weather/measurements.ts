@@ -43,7 +43,7 @@ function getDisplayUnit(kind: MeasuredKind, units: UnitPreferences): DisplayUnit
         convertValue: temperatureC => convertTemperature(temperatureC, temperatureUnit),
       };
     case 'visibility':
-      return { symbol: 'km', fractionDigits: 0, convertValue: distanceM => distanceM / 1000 };
+      return { symbol: 'km', fractionDigits: 1, convertValue: distanceM => distanceM / 1000 };
     case 'precipitation':
       return { symbol: '%', fractionDigits: 0, convertValue: percent => percent };
     case 'kp':

@@ -77,6 +77,7 @@ export function useWeather(center: LonLat | null): WeatherState {
   const isUnconfirmed =
     !isOnline ||
     isSlow ||
+    remote.failureCount > 0 ||
     remote.errorUpdatedAt > remote.dataUpdatedAt ||
     (copy !== null && isWeatherExpired(copy, nowMs));
   const weather = useMemo(
