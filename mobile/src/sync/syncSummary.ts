@@ -1,5 +1,5 @@
 import type { ChangeResult } from '@vencejo/core';
-import { getHold, getParentIds } from '../store/entry';
+import { getHold, getParentIds, getServerFields } from '../store/entry';
 import type { LostEdit, RecordEntry } from '../store/entry';
 import { listSendableChanges } from './outbox';
 import { hasDeletedParent } from './undelete';
@@ -38,8 +38,8 @@ export function summarizeSync(unsyncedEntries: RecordEntry[]): SyncSummary {
     const hold = getHold(entry);
     if (entry.queue.length === 0) return hasDeletedParent({ getEntry }, entry);
     if (!hold) return !sendableIds.has(entry.id);
-    const isParentDeleted = getParentIds(entry).some(id => getEntry(id)?.lostEdit?.deletedCopy);
-    return hold.code === 'missing_reference' && isParentDeleted;
+    const unsyncedParents = getParentIds(entry).flatMap(id => getEntry(id) ?? []);
+    return hold.code === 'missing_reference' && !unsyncedParents.every(getServerFields);
   }
 
   const blockedEntries = unsyncedEntries.filter(isBlockedByParent);

@@ -72,7 +72,7 @@ async function applyPut(
       (await handler.preparePut?.({ ...account, id, previous, fields, referencedRows })) ?? fields;
   }
   if (!isSameValue(fields, previous))
-    await writeRecord(account, { ...row, id, entity, ownerId, fields });
+    await writeRecord(account, { ...row, id, entity, ownerId, fields, deleted: false });
 
   const { conflictFields } = merged;
   return conflictFields.length > 0
