@@ -3,6 +3,7 @@ import {
   airspaceVerdict,
   compareHits,
   getSiteTimeZone,
+  isApplyingHit,
   isAreaCovered,
   LAYER_IDS,
   listLayerGaps,
@@ -112,28 +113,38 @@ export function getStoredAirspace(flight: CheckedFlight): AirspaceResult {
   };
 }
 
-/** Fills the gaps of an incomplete check from what a flight with the same plan has stored. */
+/** Adds the stored hits of the layers that are missing or too old. */
+function addUnconfirmedHits(
+  result: AirspaceResult,
+  { zoneHits, airspaceSnapshot }: FlightAirspaceFields,
+): AirspaceResult {
+  const gaps = listLayerGaps(result.layers);
+  const currentIds = new Set(result.hits.map(hit => hit.zoneId));
+  // Hits without a snapshot may be from another height or time, so `above` and `inactive` are void.
+  const unconfirmedHits = (airspaceSnapshot ? zoneHits : zoneHits.filter(isApplyingHit)).filter(
+    hit => gaps.includes(hit.layer) && !currentIds.has(hit.zoneId),
+  );
+  if (unconfirmedHits.length === 0) return result;
+
+  const hits = sortHits([...result.hits, ...unconfirmedHits]);
+  return {
+    ...createAirspaceResult({ ...result, hits, isStale: !result.isLoading }, Date.now()),
+    updatedAt: getDataTimestamp(airspaceSnapshot?.layers ?? {}) ?? result.updatedAt,
+  };
+}
+
+/** Fills the gaps of an incomplete check from what the flight has stored. */
 export function fillFromStoredResult(
   result: AirspaceResult,
   stored: FlightAirspaceFields,
 ): AirspaceResult {
-  const gaps = listLayerGaps(result.layers);
-  if (gaps.length === 0 && !result.isLoading) return result;
-
-  const currentIds = new Set(result.hits.map(hit => hit.zoneId));
-  const unconfirmedHits = stored.zoneHits.filter(
-    hit => gaps.includes(hit.layer) && !currentIds.has(hit.zoneId),
-  );
-  const filled = createAirspaceResult(
-    { ...result, hits: sortHits([...result.hits, ...unconfirmedHits]) },
-    Date.now(),
-  );
+  if (listLayerGaps(result.layers).length === 0 && !result.isLoading) return result;
+  const filled = addUnconfirmedHits(result, stored);
   const { zoneHits, airspaceSnapshot } = stored;
   if (!airspaceSnapshot || listLayerGaps(airspaceSnapshot.layers).length > 0) return filled;
 
   // A complete stored check is only replaced by an incomplete one that found something new.
-  const hasNewHits = compareHits(zoneHits, filled.hits, filled.layers).added.length > 0;
-  if (hasNewHits) return filled;
+  if (compareHits(zoneHits, filled.hits, filled.layers).added.length > 0) return filled;
   return {
     ...filled,
     lastResult: filled.lastResult ?? airspaceSnapshot,

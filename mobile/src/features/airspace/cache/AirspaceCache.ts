@@ -110,20 +110,13 @@ export class AirspaceCache {
     signal?: AbortSignal,
   ): Promise<TileContent> {
     const reply = await fetchAirspace(this.api, tile, known?.record.etag ?? null, signal);
-    const validatedAtMs = Date.now();
-    const etag = reply.isModified ? reply.etag : (known?.record.etag ?? null);
-    const dataFiles = reply.isModified
-      ? this.createDataFiles(tile, reply.features, validatedAtMs)
-      : known?.dataFiles;
-    if (!dataFiles)
-      throw new Error(`Tile ${tile.key} was reported unmodified without a known copy`);
-    const record = {
-      tile,
-      etag,
-      layers: reply.layers,
-      fileNames: [...dataFiles.keys()],
-      validatedAtMs,
-    };
+    const validation = { layers: reply.layers, validatedAtMs: Date.now() };
+    if (!reply.isModified) {
+      if (!known) throw new Error(`Tile ${tile.key} was reported unmodified without a known copy`);
+      return { ...known, record: { ...known.record, ...validation }, isRevalidated: true };
+    }
+    const dataFiles = this.createDataFiles(tile, reply.features, validation.validatedAtMs);
+    const record = { tile, etag: reply.etag, fileNames: [...dataFiles.keys()], ...validation };
     return { record, dataFiles, isRevalidated: true };
   }
 

@@ -29,7 +29,8 @@ export function useSite(
 
   const { data, isPending } = useQuery<Site>({
     queryKey: [SITE_QUERY_KEY, areaKey],
-    queryFn: shouldFetch
+    enabled: shouldFetch,
+    queryFn: area
       ? async ({ signal }) => {
           // A change of area during the delay aborts `signal`, so that no request is sent.
           await new Promise<void>(resolve => setTimeout(resolve, SITE_DEBOUNCE_MS));
