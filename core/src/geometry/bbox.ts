@@ -5,6 +5,7 @@ export type Bbox = [west: number, south: number, east: number, north: number];
 const RADIANS_PER_DEGREE = Math.PI / 180;
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
+const MIN_LATITUDE_DEGREE_M = 110_574;
 
 export interface DegreeLengths {
   longitudeM: number;
@@ -41,7 +42,7 @@ export function getPositionsBbox(positions: readonly LonLat[]): Bbox {
 
 /** Contains every point within `paddingM` of `bbox`. */
 export function padBbox([west, south, east, north]: Bbox, paddingM: number): Bbox {
-  const latitudePadding = paddingM / getDegreeLengths(0).latitudeM;
+  const latitudePadding = paddingM / MIN_LATITUDE_DEGREE_M;
   const polewardLatitude = Math.min(89, Math.max(-south, north) + latitudePadding);
   const longitudePadding = paddingM / getDegreeLengths(polewardLatitude).longitudeM;
   return [

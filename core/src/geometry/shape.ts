@@ -58,15 +58,18 @@ export function createBboxShape([west, south, east, north]: Bbox): Shape {
 }
 
 /**
- * The shape's polygons, reduced to the chains that touch `latitude`. Between two such chains a
- * ring stays on one side of that parallel, so joining them directly preserves every crossing.
- * Both array levels are sparse: they keep the original polygon and ring indices.
+ * Small polygons that contain `point` exactly when the shape's polygons do. Chains that miss the
+ * point's parallel are dropped, as the ring stays on one side of it there. Chains whose bbox misses
+ * the point are cut to their end vertices. Both array levels are sparse, to keep the indices.
  */
-function reduceToLatitude(shape: Shape, latitude: number): LonLat[][][] {
+function reduceAroundPoint(shape: Shape, [longitude, latitude]: LonLat): LonLat[][][] {
   const polygons: LonLat[][][] = [];
-  for (const chain of shape.findIntersecting([-Infinity, latitude, Infinity, latitude])) {
-    const rings = (polygons[chain.polygonIndex] ??= []);
-    (rings[chain.ringIndex] ??= []).push(...chain.positions);
+  const chains = shape.findIntersecting([-Infinity, latitude, Infinity, latitude]);
+  for (const { positions, bbox, polygonIndex, ringIndex } of chains) {
+    const rings = (polygons[polygonIndex] ??= []);
+    const ring = (rings[ringIndex] ??= []);
+    if (longitude >= bbox[0] && longitude <= bbox[2]) ring.push(...positions);
+    else ring.push(positions[0], ...positions.slice(-1));
   }
   return polygons.map(rings => rings.map(ring => ring.concat(ring.slice(0, 1))));
 }
@@ -86,7 +89,7 @@ function computeWindingNumber(ring: LonLat[], [longitude, latitude]: LonLat): nu
 }
 
 export function containsPoint(shape: Shape, point: LonLat): boolean {
-  return reduceToLatitude(shape, point[1]).some(
+  return reduceAroundPoint(shape, point).some(
     rings =>
       booleanPointInPolygon(point, { type: 'Polygon', coordinates: Object.values(rings) }) ||
       // Turf's even-odd rule omits what a self-overlapping exterior ring encloses twice.
