@@ -165,3 +165,16 @@ test('a file over the storage quota opens Plans and stays attached', async ({ ap
   await expect(app.getText(app.t('attachments.status.storageFull'))).toBeVisible();
   await app.saveScreenshot('credentials-storage-full');
 });
+
+test('Home shows a banner while notifications are denied, and granting them schedules the reminders', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.setDeviceState({ isNotificationDenied: true });
+  await signInWithCredential(app, 30);
+  await expect(app.getText(app.t('reminders.denied.title'))).toBeVisible();
+  await app.saveScreenshot('reminders-denied');
+  await app.getButton(app.t('reminders.denied.action')).click();
+  await expect(app.getText(app.t('reminders.denied.title'))).toBeHidden();
+  await expect.poll(() => listNotificationTitles(app)).toHaveLength(2);
+});

@@ -9,6 +9,7 @@ import {
 import type { TestAccount } from '../../server/test/support/testServer';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
+import { openFlightFromLogbook, signInWithFlight } from '../support/flights';
 
 async function listFields(account: TestAccount, entity: Entity) {
   const records = await pullAllRecords(account);
@@ -20,8 +21,11 @@ async function openFleet(app: AppDriver, account: TestAccount) {
   await app.getTab('Fleet').click();
 }
 
-async function startWizard(app: AppDriver, serial = '1581F5FHD23') {
-  await app.getButton(app.t('fleet.addDrone')).click();
+function openWizard(app: AppDriver) {
+  return app.getButton(app.t('fleet.addDrone')).click();
+}
+
+async function enterIdentity(app: AppDriver, serial = '1581F5FHD23') {
   await app.getField(app.t('fleet.drone.manufacturer')).fill('DJI');
   await app.getField(app.t('fleet.drone.model')).fill('Air 3');
   await app.getField(app.t('fleet.drone.serial')).fill(serial);
@@ -36,18 +40,18 @@ async function enterTraits(app: AppDriver, classMark: string, massGrams: string)
   await app.getField(app.t('fleet.wizard.massGrams')).fill(massGrams);
 }
 
-async function finishWizard(app: AppDriver) {
+async function saveFromTraitsStep(app: AppDriver) {
   await continueWizard(app);
   await expect(app.getText(app.t('fleet.wizard.steps.requirements.title'))).toBeVisible();
   await continueWizard(app);
   await app.getButton(app.t('fleet.wizard.save')).click();
 }
 
-async function addDrone(app: AppDriver) {
-  await startWizard(app);
+async function completeWizard(app: AppDriver) {
+  await enterIdentity(app);
   await continueWizard(app);
   await enterTraits(app, 'C1', '720');
-  await finishWizard(app);
+  await saveFromTraitsStep(app);
 }
 
 test('acceptance 1: a new account’s fleet shows an empty state with "Add drone"', async ({
@@ -64,7 +68,8 @@ test('acceptance 2: 249 g in C0 needs no registration, and 600 g needs it and A1
 }) => {
   const registration = app.page.getByTestId('requirement-operatorRegistration');
   await openFleet(app, await app.createPilot());
-  await startWizard(app);
+  await openWizard(app);
+  await enterIdentity(app);
   await continueWizard(app);
   await enterTraits(app, 'C0', '249');
   await app.page.getByRole('switch', { name: app.t('fleet.wizard.hasCamera') }).uncheck();
@@ -86,7 +91,8 @@ test('a drone and its maintenance entered offline reach the server on reconnecti
   const account = await app.createPilot();
   await openFleet(app, account);
   await app.setDeviceState({ isOffline: true });
-  await addDrone(app);
+  await openWizard(app);
+  await completeWizard(app);
   await app.getButton(app.t('fleet.logs.add')).click();
   await app.getField(app.t('fleet.logs.notes')).fill('Checked the arms');
   await app.getButton(app.t('common.save')).click();
@@ -106,7 +112,8 @@ test('a repeated serial offers the existing drone', async ({ app }) => {
   await createRecord(account, 'drone', buildDroneFields({ serial: 'ABCD3XYZ' }));
   await openFleet(app, account);
   await expect(app.getButton(/DJI Mini 4 Pro/)).toBeVisible();
-  await startWizard(app, 'abcd3xyz ');
+  await openWizard(app);
+  await enterIdentity(app, 'abcd3xyz ');
   await app.getButton(app.t('fleet.wizard.duplicate.open')).click();
   await expect(app.page.getByRole('heading', { name: 'DJI Mini 4 Pro' })).toBeVisible();
 });
@@ -117,7 +124,8 @@ test('a third drone on Free opens Plans and keeps the wizard’s input', async (
   await createRecord(account, 'drone', buildDroneFields());
   await openFleet(app, account);
   await expect(app.getButton(/DJI Mini 4 Pro/)).toHaveCount(2);
-  await addDrone(app);
+  await openWizard(app);
+  await completeWizard(app);
   await expect(app.page.getByRole('heading', { name: 'Plans', exact: true })).toBeVisible();
   await app.getButton(app.t('common.back')).click();
   await expect(app.getButton(app.t('fleet.wizard.save'))).toBeEnabled();
@@ -141,7 +149,7 @@ test('editing a drone keeps a field that another phone changed meanwhile', async
     app.setDeviceState({ isOffline: false }),
   ]);
   await enterTraits(app, 'C0', '245');
-  await finishWizard(app);
+  await saveFromTraitsStep(app);
   await expect
     .poll(() => listFields(account, 'drone'))
     .toMatchObject([{ model: 'Mini 5', massGrams: 245 }]);
@@ -193,4 +201,13 @@ test('a drone with no flights can be deleted', async ({ app }) => {
   await app.getButton(app.t('fleet.detail.delete')).click();
   await app.getButton(app.t('common.delete')).click();
   await expect(app.getText(app.t('fleet.empty.title'))).toBeVisible();
+});
+
+test('a drone added from a flight is assigned to that flight', async ({ app }) => {
+  const { pilot } = await signInWithFlight(app);
+  await openFlightFromLogbook(app);
+  await app.getButton(app.t('flights.addDrone')).click();
+  await completeWizard(app);
+  await expect(app.getButton('Drone: DJI Air 3')).toBeVisible();
+  await expect.poll(() => listFields(pilot, 'flight')).toMatchObject([{ droneName: 'DJI Air 3' }]);
 });
