@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import type { Option } from './option';
@@ -64,7 +64,7 @@ export function ChipGroup<Value>({
           {label}
         </Text>
       )}
-      <Row wrap style={styles.group}>
+      <View style={styles.group}>
         {options.map(option => (
           <Chip
             key={String(option.value)}
@@ -74,7 +74,7 @@ export function ChipGroup<Value>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Row>
+      </View>
     </Stack>
   );
 }
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-  group: { gap: 0, columnGap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -24,7 +24,8 @@ interface CredentialCardProps {
 
 export function CredentialCard({ item, onPress }: CredentialCardProps): ReactNode {
   const { t } = useTranslation();
-  const tone = EXPIRY_TONES[item.expiryState];
+  // A missing date may only mean that the pilot left it out, so it is not shown as valid.
+  const tone = item.expiresOn === null ? 'neutral' : EXPIRY_TONES[item.expiryState];
   return (
     <ListCard>
       <Touchable onPress={onPress} style={styles.summary}>
