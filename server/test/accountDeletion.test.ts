@@ -1,5 +1,4 @@
 import { eq, sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
@@ -12,6 +11,7 @@ import { createLocalVerifiers } from '../../dev/billing/localVerifiers';
 import { invites } from '../src/db/schema/invites';
 import { users } from '../src/db/schema/users';
 import { grantPlan } from '../src/features/billing/grantPlan';
+import { uploadAttachment } from './support/fileRequests';
 import { buildCreation, createRecord, postChanges, pullAllRecords } from './support/syncRequests';
 import { startTestServer } from './support/testServer';
 import type { TestAccount, TestServer } from './support/testServer';
@@ -51,20 +51,6 @@ function listStoredFiles() {
   return readdir(server.context.settings.FILES_DIR, { recursive: true });
 }
 
-async function createCredentialWithFile(account: TestAccount): Promise<string> {
-  const content = Buffer.from('%PDF-1.4\n%%EOF\n');
-  const { storageKey } = (await account.api.post('/files').attach('file', content, 'a1.pdf')).body;
-  const attachment = {
-    id: randomUUID(),
-    storageKey,
-    mime: 'application/pdf',
-    sizeBytes: content.length,
-    uploadState: 'done',
-  } as const;
-  await createRecord(account, 'credential', buildCredentialFields({ attachments: [attachment] }));
-  return storageKey;
-}
-
 async function createTeam(owner: TestAccount) {
   return (await grantPlan(server.db, owner.user.email, 'business', new Date())).teamId!;
 }
@@ -75,7 +61,8 @@ async function createPopulatedAccount() {
   const { id, email } = account.user;
   const droneId = await createRecord(account, 'drone', buildDroneFields());
   await createRecord(account, 'flight', buildFlightFields({ droneId, status: 'planned' }));
-  const storageKey = await createCredentialWithFile(account);
+  const attachment = await uploadAttachment(account);
+  await createRecord(account, 'credential', buildCredentialFields({ attachments: [attachment] }));
   await account.api.post('/billing/verify').send(createLocalReceipt('pro', id)).expect(200);
   await server.anonymous.post('/auth/request').send({ email }).expect(200);
   const invitingTeamId = await createTeam(await server.createAccount());
@@ -83,7 +70,7 @@ async function createPopulatedAccount() {
     .insert(invites)
     .values({ teamId: invitingTeamId, email, status: 'pending', expiresAt: new Date() });
   const teamId = await createTeam(account);
-  return { account, identifiers: [id, email, teamId, storageKey] };
+  return { account, identifiers: [id, email, teamId, attachment.storageKey!] };
 }
 
 test('the fixture has a row in every table that refers to a user', async () => {

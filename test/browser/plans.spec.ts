@@ -1,3 +1,5 @@
+import { buildDroneFields } from '../../core/test/support/records';
+import { createRecord, pullAllRecords } from '../../server/test/support/syncRequests';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 
@@ -10,6 +12,29 @@ async function openPlans(app: AppDriver) {
 function getUpgradeButton(app: AppDriver, plan = 'Pro') {
   return app.getButton(app.t('plans.purchase.upgrade', { plan }));
 }
+
+test('an upgrade at a limit returns to the screen and finishes the action', async ({ app }) => {
+  const account = await app.createPilot();
+  await createRecord(account, 'drone', buildDroneFields());
+  await createRecord(account, 'drone', buildDroneFields());
+  const retiredId = await createRecord(
+    account,
+    'drone',
+    buildDroneFields({ model: 'Air 3', status: 'retired' }),
+  );
+  await app.signIn(account);
+  await app.getTab('Fleet').click();
+  await app.getButton(/DJI Air 3/).click();
+  await app.getButton(app.t('fleet.detail.reactivate')).click();
+  await expect(app.getText(app.t('plans.exhausted.drones'))).toBeVisible();
+  await app.saveScreenshot('plans-limit');
+  await getUpgradeButton(app).click();
+
+  await expect(app.page.getByRole('heading', { name: 'DJI Air 3' })).toBeVisible();
+  await expect
+    .poll(async () => (await pullAllRecords(account)).find(record => record.id === retiredId))
+    .toMatchObject({ fields: { status: 'active' } });
+});
 
 test('cancelled, failed and pending purchases each say so', async ({ app }) => {
   await openPlans(app);

@@ -3,13 +3,8 @@ import { SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
 import { verifyAppStoreSignature } from './appStoreSignature';
-import {
-  APP_ID,
-  fetchFromStore,
-  getProductPlan,
-  InvalidReceiptError,
-  readStoreResponse,
-} from './storeVerifier';
+import { requestStore } from './requestStore';
+import { APP_ID, getProductPlan, InvalidReceiptError } from './storeVerifier';
 import type { PurchaseReference, StoreSubscription, StoreVerifier } from './storeVerifier';
 
 interface AppStoreOptions {
@@ -90,10 +85,10 @@ export class AppStoreVerifier implements StoreVerifier {
   ): Promise<z.output<typeof statusSchema>> {
     const origin = isSandbox ? this.options.sandboxOrigin : this.options.origin;
     if (!origin) throw new InvalidReceiptError('A sandbox receipt needs APP_STORE_SANDBOX_URL');
-    const response = await fetchFromStore(`${origin}/inApps/v1/subscriptions/${purchaseId}`, {
+    const json = await requestStore(`${origin}/inApps/v1/subscriptions/${purchaseId}`, {
       headers: { Authorization: `Bearer ${await this.signApiToken(now)}` },
     });
-    const { data } = statusResponseSchema.parse(JSON.parse(await readStoreResponse(response)));
+    const { data } = statusResponseSchema.parse(JSON.parse(json));
     const status = data
       .flatMap(group => group.lastTransactions)
       .find(item => item.originalTransactionId === purchaseId);

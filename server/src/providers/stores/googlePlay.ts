@@ -1,12 +1,7 @@
 import { z } from 'zod';
 import type { AccessTokenSource } from './googleAccessToken';
-import {
-  APP_ID,
-  fetchFromStore,
-  getProductPlan,
-  InvalidReceiptError,
-  readStoreResponse,
-} from './storeVerifier';
+import { requestStore, StoreStatusError } from './requestStore';
+import { APP_ID, getProductPlan, InvalidReceiptError } from './storeVerifier';
 import type { PurchaseReference, StoreSubscription, StoreVerifier } from './storeVerifier';
 
 /** Printable ASCII that cannot be read as a `.` or `..` path segment. */
@@ -100,18 +95,23 @@ export class GooglePlayVerifier implements StoreVerifier {
     if (!PURCHASE_TOKEN_PATTERN.test(token))
       throw new InvalidReceiptError('The purchase token is malformed');
     const url = `${this.purchasesUrl}/subscriptionsv2/tokens/${encodeURIComponent(token)}`;
-    const response = await fetchFromStore(url, { headers: await this.createHeaders(now) });
-    if (response.status === DROPPED_TOKEN_STATUS) return null;
-    if (UNKNOWN_TOKEN_STATUSES.includes(response.status))
-      throw new InvalidReceiptError(`Google Play answered HTTP ${response.status} for the token`);
-    return purchaseSchema.parse(JSON.parse(await readStoreResponse(response)));
+    const headers = await this.createHeaders(now);
+    try {
+      return purchaseSchema.parse(JSON.parse(await requestStore(url, { headers })));
+    } catch (error) {
+      if (!(error instanceof StoreStatusError)) throw error;
+      if (error.status === DROPPED_TOKEN_STATUS) return null;
+      throw UNKNOWN_TOKEN_STATUSES.includes(error.status)
+        ? new InvalidReceiptError(error.message)
+        : error;
+    }
   }
 
   /** Google Play refunds a purchase that is not acknowledged within three days. */
   private async acknowledgePurchase(token: string, productId: string, now: Date): Promise<void> {
     const url = `${this.purchasesUrl}/subscriptions/${productId}/tokens/${encodeURIComponent(token)}:acknowledge`;
     const headers = { ...(await this.createHeaders(now)), 'Content-Type': 'application/json' };
-    await readStoreResponse(await fetchFromStore(url, { method: 'POST', headers, body: '{}' }));
+    await requestStore(url, { method: 'POST', headers, body: '{}' });
   }
 
   private async createHeaders(now: Date): Promise<Record<string, string>> {

@@ -4,8 +4,6 @@ import type { PaidPlanId, StoreId } from '@vencejo/core';
 /** The iOS bundle id and the Android package name. */
 export const APP_ID = 'es.vencejo.app';
 
-const STORE_TIMEOUT_MS = 10_000;
-
 /** A subscription as its store reports it at the time of the call. */
 export interface StoreSubscription {
   /** The App Store's original transaction id, or Google Play's purchase token. */
@@ -42,20 +40,4 @@ export function getProductPlan(productId: string): PaidPlanId {
   const plan = PAID_PLAN_IDS.find(candidate => productId === `${APP_ID}.${candidate}.monthly`);
   if (!plan) throw new InvalidReceiptError(`Unknown productId ${productId}`);
   return plan;
-}
-
-export function fetchFromStore(url: string, options: RequestInit): Promise<Response> {
-  return fetch(url, {
-    ...options,
-    redirect: 'error',
-    signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
-  });
-}
-
-/** The error omits the URL's path, which holds a purchase id. */
-export async function readStoreResponse(response: Response): Promise<string> {
-  const body = await response.text();
-  if (!response.ok)
-    throw new Error(`${new URL(response.url).host} answered HTTP ${response.status}`);
-  return body;
 }
