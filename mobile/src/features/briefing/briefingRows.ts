@@ -12,11 +12,13 @@ import type {
   Flight,
   WeatherWarning,
 } from '@vencejo/core';
+import type { LucideIcon } from 'lucide-react-native';
 import { i18n } from '../../i18n';
 import type { Formatter } from '../../i18n';
-import { describeVerdict, getStoredAirspace } from '../airspace';
+import type { Tone } from '../../theme';
+import { describeVerdict, getStoredAirspace, VERDICT_APPEARANCES } from '../airspace';
 import type { AirspaceResult } from '../airspace';
-import { summarizeWeather } from '../weather';
+import { summarizeWeather, WEATHER_APPEARANCES } from '../weather';
 import type { Briefing } from './hooks/useBriefing';
 
 export type FindingTopic = keyof BriefingFindings;
@@ -26,6 +28,7 @@ export interface BriefingRow {
   topic: BriefingTopic;
   level: BriefingLevel;
   summary: string;
+  appearance: { tone: Tone; icon: LucideIcon };
 }
 
 export function describeFinding(
@@ -39,8 +42,12 @@ export function describeFinding(
   });
 }
 
+function buildRow(topic: BriefingTopic, level: BriefingLevel, summary: string): BriefingRow {
+  return { topic, level, summary, appearance: WEATHER_APPEARANCES[level] };
+}
+
 function buildUnknownRow(topic: BriefingTopic, reason: 'checking' | 'notRecorded'): BriefingRow {
-  return { topic, level: 'unknown', summary: i18n.t(`briefing.${reason}`) };
+  return buildRow(topic, 'unknown', i18n.t(`briefing.${reason}`));
 }
 
 function buildAirspaceRow({
@@ -51,13 +58,10 @@ function buildAirspaceRow({
 }: AirspaceResult): BriefingRow {
   if (isLoading) return buildUnknownRow('airspace', 'checking');
   const level = VERDICT_LEVELS[verdict];
-  const summary = describeVerdict(verdict, isUncertain);
-  if (!isStale) return { topic: 'airspace', level, summary };
-  return {
-    topic: 'airspace',
-    level: level === 'clear' ? 'unknown' : level,
-    summary: `${summary} · ${i18n.t('common.stale')}`,
-  };
+  const verdictText = describeVerdict(verdict, isUncertain);
+  const summary = isStale ? `${verdictText} · ${i18n.t('common.stale')}` : verdictText;
+  if (isStale && level === 'clear') return buildRow('airspace', 'unknown', summary);
+  return { topic: 'airspace', level, summary, appearance: VERDICT_APPEARANCES[verdict] };
 }
 
 function buildWeatherRow(
@@ -66,11 +70,8 @@ function buildWeatherRow(
   formatter: Formatter,
   timeZone: string,
 ): BriefingRow {
-  return {
-    topic: 'weather',
-    level: getWeatherLevel(warnings, isStale),
-    summary: summarizeWeather(warnings, isStale, i18n.t, formatter, timeZone),
-  };
+  const summary = summarizeWeather(warnings, isStale, i18n.t, formatter, timeZone);
+  return buildRow('weather', getWeatherLevel(warnings, isStale), summary);
 }
 
 function buildFindingRow(
@@ -80,14 +81,11 @@ function buildFindingRow(
 ): BriefingRow {
   if (!findings) return buildUnknownRow(topic, 'notRecorded');
   const [worst, ...others] = findings[topic];
-  if (!worst) return { topic, level: 'clear', summary: i18n.t(`briefing.noFindings.${topic}`) };
+  if (!worst) return buildRow(topic, 'clear', i18n.t(`briefing.noFindings.${topic}`));
   const first = describeFinding(worst, formatter);
-  return {
-    topic,
-    level: worst.level,
-    summary:
-      others.length > 0 ? i18n.t('briefing.moreFindings', { first, count: others.length }) : first,
-  };
+  const summary =
+    others.length > 0 ? i18n.t('briefing.moreFindings', { first, count: others.length }) : first;
+  return buildRow(topic, worst.level, summary);
 }
 
 export function buildBriefingRows(

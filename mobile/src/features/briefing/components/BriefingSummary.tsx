@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListCard, ListRow } from '../../../components/ui';
-import { WEATHER_APPEARANCES } from '../../weather';
 import type { BriefingRow, BriefingTopic } from '../briefingRows';
 
 interface BriefingSummaryProps {
@@ -13,15 +12,16 @@ export function BriefingSummary({ rows, onSelect }: BriefingSummaryProps): React
   const { t } = useTranslation();
   return (
     <ListCard testID="briefing">
-      {rows.map(({ topic, level, summary }) => (
+      {rows.map(({ topic, level, summary, appearance }) => (
         <ListRow
           key={topic}
-          {...WEATHER_APPEARANCES[level]}
+          {...appearance}
           title={t(`briefing.topics.${topic}`)}
           subtitle={summary}
           trailing={
+            topic !== 'airspace' &&
             (level === 'high' || level === 'caution') && (
-              <Badge label={t(`briefing.levels.${level}`)} tone={WEATHER_APPEARANCES[level].tone} />
+              <Badge label={t(`briefing.levels.${level}`)} tone={appearance.tone} />
             )
           }
           onPress={onSelect && (() => onSelect(topic))}

@@ -5,7 +5,6 @@ import { Badge, Row } from '../../../components/ui';
 import { useFormatter } from '../../../i18n';
 import { buildBriefingRows, useBriefing } from '../../briefing';
 import { FlightCard } from '../../flights';
-import { WEATHER_APPEARANCES } from '../../weather';
 
 /** Carries the live airspace verdict, and a badge for each other briefing row that is not clear. */
 export function UpcomingFlightCard({
@@ -22,10 +21,10 @@ export function UpcomingFlightCard({
       <Row wrap gap="xs">
         {rows
           .filter(({ topic, level }) => topic === 'airspace' || level !== 'clear')
-          .map(({ topic, level, summary }) => (
+          .map(({ topic, summary, appearance }) => (
             <Badge
               key={topic}
-              {...WEATHER_APPEARANCES[level]}
+              {...appearance}
               label={topic === 'airspace' ? summary : t(`briefing.topics.${topic}`)}
             />
           ))}
