@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import corePackageJson from '../core/package.json';
 import packageJson from './package.json';
 
 await build({
@@ -11,5 +12,7 @@ await build({
   target: 'node20',
   sourcemap: true,
   // Core is TypeScript source, so it is the one dependency that must be bundled.
-  external: Object.keys(packageJson.dependencies).filter(name => name !== '@vencejo/core'),
+  external: Object.keys({ ...packageJson.dependencies, ...corePackageJson.dependencies }).filter(
+    name => name !== '@vencejo/core',
+  ),
 });
