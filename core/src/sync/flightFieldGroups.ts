@@ -34,7 +34,7 @@ export function listAffectedGroupFields(entity: Entity, names: readonly string[]
 }
 
 /** Whether `after` has another area, height, time or duration than `before`. */
-export function hasFlightPlanChanged(before: Fields, after: Fields): boolean {
+function hasFlightPlanChanged(before: Fields, after: Fields): boolean {
   return listChangedFields(before, pickFields(after, FLIGHT_PLAN_GROUP.inputs)).length > 0;
 }
 

@@ -26,6 +26,7 @@ const DERIVED_FIELDS = new Set([
   'flownWhile',
   'weatherSnapshot',
   'startWeatherSnapshot',
+  'briefingSnapshot',
   'requirements',
   'reminderId',
 ]);

@@ -71,6 +71,9 @@ export function applyChangeResult(batch: EntryBatch, recordId: string, result: C
   const [change, ...laterChanges] = entry?.queue ?? [];
   if (!entry || change?.id !== result.id || result.code === 'earlier_change_refused') return;
 
+  // A checklist run's id derives from its flight, so a new run can meet an earlier one's tombstone.
+  if (result.code === 'record_deleted' && !change.base && !change.undelete)
+    return batch.setEntry({ ...entry, queue: [{ ...change, undelete: true }, ...laterChanges] });
   // An edit of a deleted record stays queued for `applyTombstone` to preserve.
   if (result.outcome === 'refused' || result.code === 'record_deleted') {
     const held = { ...entry, queue: [{ ...change, hold: result }] };

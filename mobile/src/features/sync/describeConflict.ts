@@ -5,7 +5,7 @@ import {
   getAreaCenter,
   computeAreaM2,
   getChecklistItemKey,
-  MADRID_TIME_ZONE,
+  getSiteTimeZone,
 } from '@vencejo/core';
 import type { ChecklistItem, Fields, FlightArea } from '@vencejo/core';
 import { UNIT_SYMBOLS } from '../../i18n/format';
@@ -52,7 +52,7 @@ function describeNumber(formatter: Formatter, name: string, value: number): stri
 /** A flight's times are shown in its site's time zone. */
 function describeInstant(formatter: Formatter, fields: Fields, instant: string): string {
   if (!fields.geometry) return formatter.formatDateTime(instant);
-  const timeZone = MADRID_TIME_ZONE;
+  const timeZone = getSiteTimeZone(flightAreaSchema.parse(fields.geometry));
   return appendTimeZone(formatter.formatDateTime(instant, timeZone), instant, timeZone);
 }
 

@@ -41,6 +41,7 @@ export function describeText(name: string, text: string): string {
   const labels: Record<string, string | undefined> = {
     ...i18n.t('common.flightStatus', { returnObjects: true }),
     ...i18n.t('common.category', { returnObjects: true }),
+    ...i18n.t('checklists.phases', { returnObjects: true }),
     ...i18n.t('credentials.types', { returnObjects: true }),
     ...i18n.t('fleet.logs.kinds', { returnObjects: true }),
     ...i18n.t('sync.options', { returnObjects: true }),

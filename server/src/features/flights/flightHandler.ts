@@ -1,7 +1,7 @@
 import {
-  hasFlightPlanChanged,
   isCountedStatus,
   isFlownStatus,
+  requiresNewApproval,
   resolveRequestedStatus,
 } from '@vencejo/core';
 import type { EntityFields } from '@vencejo/core';
@@ -49,7 +49,7 @@ function isFlownOutsideApproval({ previous, fields }: RecordPut<FlightFields>): 
   return (
     previous?.status === 'approved' &&
     isFlownStatus(fields.status) &&
-    hasFlightPlanChanged(previous, fields)
+    requiresNewApproval(previous, fields)
   );
 }
 
