@@ -5,7 +5,13 @@ import { getReapplyPatch } from '../../../mobile/src/sync/lostEdit';
 import { discardLostEdit, reapplyLostEdit } from '../../../mobile/src/sync/resolutions';
 import { startTestServer } from '../../../server/test/support/testServer';
 import type { TestServer } from '../../../server/test/support/testServer';
-import { answerChecklistItem, buildAttachment, buildChecklistRun, flyFlight, openPhonePair } from '../../support/syncScenarios';
+import {
+  answerChecklistItem,
+  buildAttachment,
+  buildChecklistRun,
+  flyFlight,
+  openPhonePair,
+} from '../../support/syncScenarios';
 import { syncInOrder } from '../../support/TestPhone';
 
 let server: TestServer;
@@ -34,7 +40,9 @@ test('the server wins the contested field and the other field merges', async () 
 test('the losing value survives a restart', async () => {
   const { second } = await createTitleConflict();
   await second.restart();
-  expect(second.issues).toMatchObject([{ kind: 'conflict', lostEdit: { fields: { title: 'Second' } } }]);
+  expect(second.issues).toMatchObject([
+    { kind: 'conflict', lostEdit: { fields: { title: 'Second' } } },
+  ]);
 });
 
 test('a reapplied value reaches the other phone', async () => {
@@ -60,27 +68,40 @@ test('two refreshed airspace checks raise no issue', async () => {
 });
 
 test("moving the area without new hits drops the old area's hits", async () => {
-  const { first, flightId } = await openPhonePair(server, { flight: { zoneHits: buildZoneHits('A') } });
-  await first.updateRecord('flight', flightId, { geometry: { type: 'Point', coordinates: [-3.7, 40.4], radiusM: 50 } });
+  const { first, flightId } = await openPhonePair(server, {
+    flight: { zoneHits: buildZoneHits('A') },
+  });
+  await first.updateRecord('flight', flightId, {
+    geometry: { type: 'Point', coordinates: [-3.7, 40.4], radiusM: 50 },
+  });
   expect(first.getRecord('flight', flightId)?.zoneHits).toEqual([]);
 });
 
 test('edits that are invalid only together become a conflict', async () => {
-  const { first, second, flightId } = await openPhonePair(server, { flight: { category: 'specific' } });
+  const { first, second, flightId } = await openPhonePair(server, {
+    flight: { category: 'specific' },
+  });
   await first.updateRecord('flight', flightId, { category: 'open-A1' });
   await second.updateRecord('flight', flightId, { maxHeightM: 200 });
   await syncInOrder(first, second);
-  expect(second.issues).toMatchObject([{ kind: 'conflict', lostEdit: { fields: { maxHeightM: 200 } } }]);
+  expect(second.issues).toMatchObject([
+    { kind: 'conflict', lostEdit: { fields: { maxHeightM: 200 } } },
+  ]);
 });
 
 test('two phones that start the same checklist run keep both ticks', async () => {
   const { first, second, flightId } = await openPhonePair(server);
   const runId = randomUUID();
-  for (const phone of [first, second]) await phone.createRecord('checklistRun', buildChecklistRun(flightId, 'preflight'), runId);
+  for (const phone of [first, second])
+    await phone.createRecord('checklistRun', buildChecklistRun(flightId, 'preflight'), runId);
   await answerChecklistItem(first, runId, 'site', { checked: true });
   await answerChecklistItem(second, runId, 'battery', { checked: true });
   await syncInOrder(first, second);
-  expect(second.getRecord('checklistRun', runId)?.items.map(item => item.checked)).toEqual([true, false, true]);
+  expect(second.getRecord('checklistRun', runId)?.items.map(item => item.checked)).toEqual([
+    true,
+    false,
+    true,
+  ]);
   expect(second.unsyncedEntries).toEqual([]);
 });
 
@@ -92,7 +113,11 @@ test('reapplying a checklist note keeps a tick made since the conflict', async (
   await answerChecklistItem(first, runId, 'weather', { checked: true });
   await syncInOrder(first, second);
   await reapplyLostEdit(second.store, runId);
-  expect(second.getRecord('checklistRun', runId)?.items).toMatchObject([{ note: 'Second' }, { checked: true }, {}]);
+  expect(second.getRecord('checklistRun', runId)?.items).toMatchObject([
+    { note: 'Second' },
+    { checked: true },
+    {},
+  ]);
 });
 
 test('attachments added on two phones are all kept', async () => {
@@ -102,15 +127,23 @@ test('attachments added on two phones are all kept', async () => {
   await first.updateRecord('credential', id, { attachments: [buildAttachment('front.pdf')] });
   await second.updateRecord('credential', id, { attachments: [buildAttachment('back.pdf')] });
   await syncInOrder(first, second, first);
-  expect(first.getRecord('credential', id)?.attachments).toMatchObject([{ name: 'front.pdf' }, { name: 'back.pdf' }]);
+  expect(first.getRecord('credential', id)?.attachments).toMatchObject([
+    { name: 'front.pdf' },
+    { name: 'back.pdf' },
+  ]);
 });
 
 test('a flight flown offline while it was cancelled elsewhere completes, flagged', async () => {
-  const { first, second, flightId } = await openPhonePair(server, { flight: { status: 'planned' } });
+  const { first, second, flightId } = await openPhonePair(server, {
+    flight: { status: 'planned' },
+  });
   await first.updateRecord('flight', flightId, { status: 'cancelled' });
   await flyFlight(second, flightId);
   await syncInOrder(first, second, first);
-  expect(first.getRecord('flight', flightId)).toMatchObject({ status: 'completed', flownWhile: 'cancelled' });
+  expect(first.getRecord('flight', flightId)).toMatchObject({
+    status: 'completed',
+    flownWhile: 'cancelled',
+  });
 });
 
 test.each([[{ maxHeightM: 100 }], [{ status: 'cancelled' as const }]])(
