@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { userSchema } from '@vencejo/core';
 import axios, { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { View } from 'react-native';
 import { buildDroneFields } from '../../../core/test/support/records';
 import { App } from '../../App';
 import type { Device } from '../../src/device';
@@ -66,4 +67,13 @@ test("opens a reminder's drone on a second launch in the same process", async ()
   launchApp(device);
 
   expect(await screen.findByText(new RegExp(drone.serial))).toBeOnTheScreen();
+});
+
+test('opens the planner from Home with no connection', async () => {
+  const { device } = await createSignedInDevice();
+  launchApp({ ...device, MapFrame: () => <View testID="map" /> });
+
+  fireEvent.press(await screen.findByRole('button', { name: en.home.newFlight }));
+
+  expect(await screen.findByTestId('map', { includeHiddenElements: true })).toBeOnTheScreen();
 });
