@@ -31,10 +31,10 @@ const device: Device = {
   },
   location: {
     async getCurrentLocation() {
-      const { isLocationDenied, coordinates } = getDeviceState();
+      const { isLocationDenied, coordinates, accuracyM } = getDeviceState();
       return isLocationDenied
         ? { status: 'denied' }
-        : { status: 'located', coordinates, accuracyM: 8 };
+        : { status: 'located', coordinates, accuracyM };
     },
   },
   connectivity: {

@@ -10,6 +10,7 @@ import { OFFLINE_COOKIE } from '../protocol';
 export interface DeviceState {
   token: string | null;
   coordinates: LonLat;
+  accuracyM: number;
   isOffline: boolean;
   isLocationDenied: boolean;
   isCameraDenied: boolean;
@@ -35,6 +36,7 @@ const DEFAULT_STATE: DeviceState = {
   token: null,
   // Paracuellos de Jarama, east of Madrid-Barajas airport.
   coordinates: [-3.5135, 40.5052],
+  accuracyM: 8,
   isOffline: false,
   isLocationDenied: false,
   isCameraDenied: false,

@@ -32,6 +32,8 @@ import type { RootStackParams } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 const SCREEN_OPTIONS = { headerShown: false };
+/** On iOS 26 a swipe anywhere goes back by default, which would compete with panning the map. */
+const PLANNER_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function SignedOutStack(): ReactNode {
   return (
@@ -52,7 +54,7 @@ export function SignedInStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Planner" component={PlannerScreen} />
+      <Stack.Screen name="Planner" component={PlannerScreen} options={PLANNER_OPTIONS} />
       <Stack.Screen name="FlightDetails" component={FlightDetailsScreen} />
       <Stack.Screen name="ChecklistRun" component={ChecklistRunScreen} />
       <Stack.Screen name="FlightLog" component={FlightLogScreen} />
