@@ -28,8 +28,9 @@ export function findSavedAttachment(store: RecordStore, id: string): FileRef | u
 
 /** The attachments in any version of the record that discarding or reapplying local work can restore. */
 export function listRestorableAttachments({ server, queue, lostEdit }: RecordEntry): FileRef[] {
-  return [server, ...queue, lostEdit].flatMap(version =>
-    attachmentsSchema.parse(version?.fields.attachments),
+  const versions = [server, ...queue, lostEdit].map(version => version?.fields);
+  return [...versions, lostEdit?.deletedCopy].flatMap(fields =>
+    attachmentsSchema.parse(fields?.attachments),
   );
 }
 
