@@ -4,7 +4,10 @@ import type { AirspaceSourceRow } from '../../db/schema/airspace';
 import { doesBboxContain } from '../../providers/enaire/geometry';
 import type { AirspaceSource } from '../../providers/enaire/types';
 
-type StoredCopy = Pick<AirspaceSourceRow, 'source' | 'updatedAt' | 'attribution' | 'extents'>;
+export type StoredCopy = Pick<
+  AirspaceSourceRow,
+  'source' | 'updatedAt' | 'attribution' | 'extents'
+>;
 
 /** `danger` decides no layer's state: it only adds to the official zones in `aero`. */
 const SOURCE_BY_LAYER: Record<LayerId, AirspaceSource> = {

@@ -1,4 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@vencejo/core';
+import pLimit from 'p-limit';
 import type { AppContext } from '../../context';
 import { describeFailure } from '../../db/describeFailure';
 import { airspaceFailures } from '../../db/schema/airspace';
@@ -72,11 +73,17 @@ export function getMirrorJobName(source: AirspaceSource): string {
 export function createMirrorJobs(context: AppContext): Job[] {
   const client = createEnaireClient(context.settings);
   if (!client) return [];
+  // The large sources refresh one at a time to bound memory. NOTAMs do not wait for them.
+  const runSerially = pLimit(1);
   return AIRSPACE_SOURCES.map(source => ({
     name: getMirrorJobName(source),
     intervalMs: getPolicy(source).intervalMs,
     async run(signal) {
-      const { zoneCount, rejections } = await refreshSource(context, client, source, { signal });
+      const runRefresh = (): Promise<ReplacementReport> =>
+        refreshSource(context, client, source, { signal });
+      const { zoneCount, rejections } = await (source === 'notam'
+        ? runRefresh()
+        : runSerially(runRefresh));
       const level = rejections.length > 0 ? 'warn' : 'info';
       context.logger[level]({ source, zoneCount, rejections }, 'Airspace source refreshed');
     },

@@ -56,7 +56,10 @@ async function writeDataset(
 ): Promise<DatasetSummary> {
   const summary: DatasetSummary = { extent: null, editedAt: null, rejections: [] };
   for await (const result of results) {
-    if (result.status === 'rejected') summary.rejections.push(result.reason);
+    if (result.status === 'rejected') {
+      summary.rejections.push(result.reason);
+      writer.retainZone(result.key);
+    }
     if (result.status !== 'valid') continue;
     const { geometry, bbox, editedAt } = result.zone;
     if (geometry) summary.extent = mergeBboxes(summary.extent ?? bbox, bbox);

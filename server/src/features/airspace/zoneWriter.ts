@@ -9,6 +9,8 @@ import { createOutline } from './outlines';
 
 export interface ZoneWriter {
   writeZone(zone: NormalizedZone): Promise<void>;
+  /** Keeps the stored version, if any, of a zone whose new version is unreadable. */
+  retainZone(key: string): void;
   /** Deletes the stored zones that were not written, and returns the number that remain. */
   finish(): Promise<number>;
 }
@@ -84,6 +86,12 @@ export async function createZoneWriter(
       batch.push(buildRow(zone, { id, revision, source, geometry }));
       batchBytes += geometry.length;
       if (batch.length >= MAX_BATCH_ROW_COUNT || batchBytes >= MAX_BATCH_BYTES) await flushBatch();
+    },
+
+    retainZone(key) {
+      const id = `${source}:${key}`;
+      const revision = storedRevisions.get(id);
+      if (revision && !writtenRevisions.has(id)) writtenRevisions.set(id, revision);
     },
 
     async finish() {

@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
-import { BboxIndex, getAreaBbox, getAreaCenter } from '@vencejo/core';
+import { BboxIndex, getAreaBbox, getAreaCenter, isAreaCovered, MIN_RADIUS_M } from '@vencejo/core';
 import type { Bbox, FlightArea, LonLat, Site } from '@vencejo/core';
 import type { Boundaries, Division } from '../../providers/geodata/boundaries';
 import type { Settlement } from '../../providers/geodata/settlements';
@@ -15,7 +15,7 @@ interface BuiltUpCircle {
 }
 
 /** The boundaries are generalised, so a beach or quay can lie this far outside its municipality. */
-const BOUNDARY_TOLERANCE_M = 400;
+const BOUNDARY_TOLERANCE_M = 2000;
 
 /** An estimate that gives about 300 m for 1,000 inhabitants, 2.4 km for 100,000 and 11 km for Madrid. */
 function estimateBuiltUpCircle({ position, population }: Settlement): BuiltUpCircle {
@@ -27,6 +27,17 @@ function estimateBuiltUpCircle({ position, population }: Settlement): BuiltUpCir
 function findDivisionName(index: BboxIndex<Division>, position: LonLat): string | null {
   const candidates = index.findIntersecting([...position, ...position]);
   return candidates.find(({ geometry }) => booleanPointInPolygon(position, geometry))?.name ?? null;
+}
+
+/** Positions around `center`, nearest first. Empty when `center` is abroad. */
+function listSurroundings(center: LonLat): LonLat[] {
+  if (!isAreaCovered({ type: 'Point', coordinates: center, radiusM: MIN_RADIUS_M })) return [];
+  const { positions } = sampleArea({
+    type: 'Point',
+    coordinates: center,
+    radiusM: BOUNDARY_TOLERANCE_M,
+  });
+  return positions.sort((first, second) => distance(center, first) - distance(center, second));
 }
 
 export function createSiteLocator(settlements: Settlement[], boundaries: Boundaries): SiteLocator {
@@ -45,14 +56,8 @@ export function createSiteLocator(settlements: Settlement[], boundaries: Boundar
 
   return (area, samplePositions) => {
     const center = getAreaCenter(area);
-    const surroundings: FlightArea = {
-      type: 'Point',
-      coordinates: center,
-      radiusM: BOUNDARY_TOLERANCE_M,
-    };
     const position =
-      [center, ...samplePositions].find(isInSpain) ??
-      sampleArea(surroundings).positions.find(isInSpain);
+      [center, ...samplePositions].find(isInSpain) ?? listSurroundings(center).find(isInSpain);
     if (!position) return { municipality: null, province: null, region: null, urban: null };
     return {
       municipality: findDivisionName(municipalities, position),

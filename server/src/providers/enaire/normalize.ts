@@ -18,7 +18,7 @@ import { dangerReader, natureReader } from './viewerZones';
 export type FeatureResult =
   | { status: 'valid'; zone: NormalizedZone }
   | { status: 'excluded' }
-  | { status: 'rejected'; reason: string };
+  | { status: 'rejected'; key: string; reason: string };
 
 const READERS: Record<AirspaceSource, SourceReader> = {
   notam: notamReader,
@@ -55,6 +55,11 @@ const MAX_MESSAGE_LENGTH = 10_000;
 const MAX_REJECTED_COUNT = 5;
 const MAX_REJECTED_SHARE = 0.05;
 
+function readKey(attributes: Attributes): string {
+  // GUIDs are published with and without braces. OBJECTID changes between editions.
+  return truncateText(readText(attributes, 'notamId', 'GFID').replace(/[{}]/g, ''), MAX_KEY_LENGTH);
+}
+
 function readFeatureShape(
   feature: unknown,
   attributes: Attributes,
@@ -85,8 +90,7 @@ function normalizeFeature(
   }
   const zone: NormalizedZone = {
     ...shape,
-    // The same GUID is published with and without braces.
-    key: truncateText(reader.readKey(attributes).replace(/[{}]/g, ''), MAX_KEY_LENGTH),
+    key: readKey(attributes),
     content: {
       ...fields,
       identifier: truncateText(fields.identifier, MAX_KEY_LENGTH),
@@ -128,7 +132,7 @@ export async function* normalizeDataset(
       const label = readText(attributes, 'identifier', 'notamId', 'OBJECTID') || 'no identifier';
       const reason = `${dataset.name}, feature ${featureCount} (${truncateText(label, MAX_KEY_LENGTH)}): ${error.message}`;
       reasons.push(reason);
-      yield { status: 'rejected', reason };
+      yield { status: 'rejected', key: readKey(attributes), reason };
     }
   }
   assertFewRejections(dataset, reasons, featureCount);

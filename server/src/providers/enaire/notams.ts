@@ -46,7 +46,6 @@ function readShapelessBbox(attributes: Attributes): Bbox {
 
 export const notamReader: SourceReader = {
   isRecognized: attributes => 'notamId' in attributes,
-  readKey: attributes => readText(attributes, 'notamId'),
   readShapelessBbox,
   readContent(attributes, { geometry }) {
     const message = unwrapLines(readText(attributes, 'itemE', 'icaoFormatText'));

@@ -121,7 +121,8 @@ async function* readLayerFeatures(
     previousFirstFeature = firstFeature;
     offset += features.length;
     hasNextPage = isTruncated(page) || features.length === pageSize;
-    yield* features;
+    // Removing each feature from the page lets it be collected as soon as it is stored.
+    while (features.length > 0) yield features.shift();
   }
 }
 

@@ -38,7 +38,6 @@ export interface SourceReader {
   isRecognized(attributes: Attributes): boolean;
   /** Whether the feature is deliberately left out. */
   isExcluded?(attributes: Attributes): boolean;
-  readKey(attributes: Attributes): string;
   /** Where a feature without usable geometry may apply. If absent, such a feature is rejected. */
   readShapelessBbox?(attributes: Attributes): Bbox;
   readContent(

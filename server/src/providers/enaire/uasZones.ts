@@ -128,7 +128,6 @@ export const aeroReader: SourceReader = {
   isRecognized: attributes =>
     hasUasZoneFields(attributes) && !/^INF\d/.test(readText(attributes, 'identifier')),
   isExcluded: isUrbanPolygon,
-  readKey: attributes => readText(attributes, 'GFID'),
   readContent(attributes, { bbox }, findAirfieldElevation) {
     const zone = readUasZone(attributes, findClassification(attributes) ?? UNKNOWN);
     return hasAerodromeFloor(zone)

@@ -11,7 +11,6 @@ const DANGER_AREA_IDENTIFIER = /^(LE|GC|GE)-?D ?\d/;
 
 export const natureReader: SourceReader = {
   isRecognized: attributes => SITE_NAME_FIELDS.some(field => field in attributes),
-  readKey: attributes => readText(attributes, 'GFID'),
   readContent: attributes => ({
     layer: 'nature',
     type: 'nature',
@@ -26,7 +25,6 @@ export const natureReader: SourceReader = {
 export const dangerReader: SourceReader = {
   isRecognized: attributes => 'IDENT_TXT' in attributes,
   isExcluded: attributes => !DANGER_AREA_IDENTIFIER.test(readText(attributes, 'IDENT_TXT')),
-  readKey: attributes => readText(attributes, 'GFID'),
   readContent(attributes) {
     const html = ['REMARKS_TXT', 'WORKHRRMK_TXT']
       .map(field => readText(attributes, field))
