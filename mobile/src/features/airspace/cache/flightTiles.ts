@@ -1,5 +1,5 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@vencejo/core';
-import type { Flight } from '@vencejo/core';
+import type { Flight, FlightArea } from '@vencejo/core';
 import { listAreaTiles } from './tiles';
 import type { Tile } from './tiles';
 
@@ -16,6 +16,15 @@ export interface FlightTile {
 
 type ScheduledFlight = Pick<Flight, 'status' | 'plannedStart' | 'geometry'>;
 
+/** Every edit of any flight lists the cells of all upcoming ones again. */
+const tilesByArea = new WeakMap<FlightArea, Tile[]>();
+
+function getAreaTiles(area: FlightArea): Tile[] {
+  const tiles = tilesByArea.get(area) ?? listAreaTiles(area);
+  tilesByArea.set(area, tiles);
+  return tiles;
+}
+
 function needsAirspace({ status, plannedStart }: ScheduledFlight, nowMs: number): boolean {
   if (status === 'completed' || status === 'cancelled') return false;
   return status === 'in_progress' || Date.parse(plannedStart) > nowMs - OVERDUE_GRACE_MS;
@@ -30,7 +39,7 @@ export function listFlightTiles(flights: readonly ScheduledFlight[], nowMs: numb
   for (const { plannedStart, geometry } of upcomingFlights) {
     const isImminent = Date.parse(plannedStart) < nowMs + IMMINENT_WINDOW_MS;
     const maxAgeMs = isImminent ? IMMINENT_MAX_AGE_MS : DISTANT_MAX_AGE_MS;
-    for (const tile of listAreaTiles(geometry))
+    for (const tile of getAreaTiles(geometry))
       if (!tilesByKey.has(tile.key)) tilesByKey.set(tile.key, { tile, maxAgeMs });
   }
   return [...tilesByKey.values()];

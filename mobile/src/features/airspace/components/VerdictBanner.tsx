@@ -8,8 +8,8 @@ import type { Formatter } from '../../../i18n';
 import { colors, radii, spacing, tones } from '../../../theme';
 import type { AirspaceResult } from '../airspaceResult';
 import { describeLayerGaps, describeVerdict, describeZoneName } from '../descriptions';
+import { getVerdictAppearance } from '../verdictAppearance';
 import { DataTimestamp } from './DataStatus';
-import { getVerdictAppearance } from './VerdictBadge';
 
 const ICON_SIZE = 20;
 
@@ -23,14 +23,16 @@ interface VerdictBannerProps {
 /** The limits of the check, which are stated beside any verdict. */
 function listCaveats(result: AirspaceResult, formatter: Formatter): string[] {
   const { covered, layers, lastResult, verdict, isLoading } = result;
-  if (!covered) return [i18n.t('airspace.outsideCoverage')];
-  if (isLoading) return [];
-  if (!lastResult || verdict !== 'check_incomplete') return describeLayerGaps(layers);
-  const lastResultText = i18n.t('airspace.lastResult', {
-    date: formatter.formatDateTime(lastResult.checkedAt),
-    verdict: describeVerdict(lastResult.verdict),
-  });
-  return [...describeLayerGaps(layers), lastResultText];
+  const caveats = covered ? [] : [i18n.t('airspace.outsideCoverage')];
+  if (isLoading) return caveats;
+  caveats.push(...describeLayerGaps(layers));
+  if (lastResult && verdict === 'check_incomplete') {
+    const date = formatter.formatDateTime(lastResult.checkedAt);
+    caveats.push(
+      i18n.t('airspace.lastResult', { date, verdict: describeVerdict(lastResult.verdict) }),
+    );
+  }
+  return caveats;
 }
 
 function VerdictSummary({ result, onPress }: VerdictBannerProps): ReactNode {
@@ -59,7 +61,7 @@ function VerdictSummary({ result, onPress }: VerdictBannerProps): ReactNode {
         </Text>
       )}
       {listCaveats(result, formatter).map(caveat => (
-        <Text key={caveat} variant="captionStrong" tone="neutral">
+        <Text key={caveat} variant="caption">
           {caveat}
         </Text>
       ))}

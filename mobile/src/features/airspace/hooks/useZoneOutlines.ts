@@ -1,9 +1,11 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { LAYER_MIN_ZOOM } from '@vencejo/core';
-import type { Bbox, LayerId, ZoneFeature } from '@vencejo/core';
+import { ageLayerStates, LAYER_MIN_ZOOM } from '@vencejo/core';
+import type { Bbox, LayerId, LayerStates, ZoneFeature } from '@vencejo/core';
 import { useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { dedupeZones, listTileFeatures } from '../cache/tileContent';
+import { useNow } from '../../../hooks';
+import { dedupeZones, listTileFeatures, mergeLayerStates } from '../cache/tileContent';
+import type { TileContents } from '../cache/tileContent';
 import { listViewportTiles } from '../cache/tiles';
 import { useAirspaceCache } from './useAirspaceCache';
 import { useTiles } from './useTiles';
@@ -18,6 +20,8 @@ interface OutlineViewport {
 export interface ZoneOutlines {
   /** For drawing only: they may be simplified. */
   features: ZoneFeature[];
+  /** The drawn layers' worst states among the tiles that have loaded. */
+  layers: LayerStates;
   layersNeedingZoom: LayerId[];
   isLoading: boolean;
   /** Some outlines come from a copy that could not be revalidated. */
@@ -39,12 +43,20 @@ function useSubstituteZones(bbox: Bbox | undefined): ZoneFeature[] | undefined {
   return bbox && data;
 }
 
+function mergeLoadedLayerStates(contents: TileContents, layers: LayerId[]): LayerStates {
+  const loadedContents = contents.filter(content => content !== null);
+  const tiles = loadedContents.map(content => content.record.tile);
+  const states = mergeLayerStates(tiles, loadedContents);
+  const loadedLayers = layers.filter(layer => tiles.some(tile => tile.layers.includes(layer)));
+  return Object.fromEntries(loadedLayers.map(layer => [layer, states[layer]]));
+}
+
 export function useZoneOutlines(viewport: OutlineViewport | null): ZoneOutlines {
   const { bbox, layers } = viewport ?? {};
   const zoom = Math.floor(viewport?.zoom ?? 0);
-  const { contents, isLoading, isUnconfirmed } = useTiles(
-    bbox ? listViewportTiles(bbox, zoom) : [],
-  );
+  const tiles = bbox ? listViewportTiles(bbox, zoom) : [];
+  const { contents, isLoading, isUnconfirmed } = useTiles(tiles);
+  const nowMs = useNow();
 
   // The last loaded view stays drawn until the next has loaded, so that zones do not flicker.
   const [loadedContents, setLoadedContents] = useState(isLoading ? [] : contents);
@@ -64,8 +76,10 @@ export function useZoneOutlines(viewport: OutlineViewport | null): ZoneOutlines 
     [substitutes, loadedContents, contents, layers, zoom],
   );
 
+  const drawnLayers = layers?.filter(layer => zoom >= LAYER_MIN_ZOOM[layer]) ?? [];
   return {
     features,
+    layers: ageLayerStates(mergeLoadedLayerStates(contents, drawnLayers), nowMs),
     layersNeedingZoom: layers?.filter(layer => zoom < LAYER_MIN_ZOOM[layer]) ?? [],
     isLoading,
     isStale: isUnconfirmed || isIncomplete,

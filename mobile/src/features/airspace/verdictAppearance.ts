@@ -6,10 +6,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Info from 'lucide-react-native/icons/info';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui';
-import type { Tone } from '../../../theme';
+import type { Tone } from '../../theme';
 
 interface VerdictAppearance {
   tone: Tone;
@@ -29,16 +26,4 @@ export const VERDICT_APPEARANCES: Record<Verdict, VerdictAppearance> = {
 export function getVerdictAppearance(verdict: Verdict, isStale: boolean): VerdictAppearance {
   const { tone, icon } = VERDICT_APPEARANCES[verdict];
   return { icon, tone: isStale && tone === 'success' ? 'neutral' : tone };
-}
-
-interface VerdictBadgeProps {
-  verdict: Verdict;
-  isStale?: boolean;
-}
-
-export function VerdictBadge({ verdict, isStale = false }: VerdictBadgeProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Badge label={t(`airspace.verdicts.${verdict}`)} {...getVerdictAppearance(verdict, isStale)} />
-  );
 }
