@@ -110,6 +110,7 @@ export function ChartPanel(props: ChartPanelProps): ReactNode {
       {legend}
       <View
         aria-hidden
+        testID={`weather-plot-${kind}`}
         style={[styles.plot, { height: height + TIME_AXIS_HEIGHT }]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={event =>
