@@ -23,7 +23,9 @@ async function expectVerdict(app: AppDriver, level: 'high' | 'unknown' | 'clear'
 test('acceptance 4: 13 m/s wind and Kp 5 both show as high warnings', async ({ app, stack }) => {
   stack.standIns.switches.isStorm = true;
   await openNoonFlight(app);
-  await expect(app.page.getByTestId('weather-warning-wind')).toHaveText(/^Wind 13\sm\/s at 12:00; limit 10\sm\/s.*High$/);
+  await expect(app.page.getByTestId('weather-warning-wind')).toHaveText(
+    /^Wind 13\sm\/s\s?at 12:00; limit 10\sm\/s.*High$/,
+  );
   await expect(app.page.getByTestId('weather-warning-kp')).toHaveText(/^Kp 5 .*High$/);
 });
 
@@ -62,7 +64,9 @@ test('after an offline restart the last forecast shows as stale', async ({ app }
   await app.launch();
   await openFlightFromLogbook(app);
   await expectVerdict(app, 'unknown');
-  await expect(app.page.getByTestId('weather-card')).toContainText(/Stale.*last copy, from \d+ \w+ \d{4}, \d\d:\d\d/);
+  await expect(app.page.getByTestId('weather-card')).toContainText(
+    /Stale.*is from \d+ \w+ \d{4}, \d\d:\d\d/,
+  );
   await expect(app.page.getByTestId('weather-chart')).toBeVisible();
   await app.saveScreenshot('weather-stale');
 });
@@ -75,11 +79,17 @@ test('a retry after a provider outage removes the stale label', async ({ app, st
   await openFlightFromLogbook(app);
   await expectVerdict(app, 'unknown');
   stack.standIns.switches.isProviderDown = false;
-  await app.page.getByTestId('weather-card').getByRole('button', { name: app.t('common.retry') }).click();
+  await app.page
+    .getByTestId('weather-card')
+    .getByRole('button', { name: app.t('common.retry') })
+    .click();
   await expectVerdict(app, 'clear');
 });
 
-test("a flight beyond the forecast says so instead of taking today's storm", async ({ app, stack }) => {
+test("a flight beyond the forecast says so instead of taking today's storm", async ({
+  app,
+  stack,
+}) => {
   stack.standIns.switches.isStorm = true;
   await openNoonFlight(app, 10);
   await expectVerdict(app, 'unknown');

@@ -23,16 +23,18 @@ export function getWeatherCell([lon, lat]: LonLat): LonLat {
 }
 
 function summarizeDay(hours: WeatherHour[], date: string, site: WeatherSite): WeatherDay {
-  const { weatherCode, minTemperatureC, maxTemperatureC } = findSpanExtremes(hours, {
-    ...getDaySpan(date, site.timeZone),
-    maxHeightM: GROUND_WIND_HEIGHT_M,
-  });
+  const day = { ...getDaySpan(date, site.timeZone), maxHeightM: GROUND_WIND_HEIGHT_M };
+  const { sunrise, sunset } = getSunTimes(site.center, toInstant(date, '12:00', site.timeZone));
+  const daylightHours =
+    sunrise && sunset ? hours.filter(({ time }) => time >= sunrise && time <= sunset) : hours;
+  const { minTemperatureC, maxTemperatureC } = findSpanExtremes(hours, day);
   return {
     date,
-    weatherCode: weatherCode.peak?.value ?? null,
+    weatherCode: findSpanExtremes(daylightHours, day).weatherCode.peak?.value ?? null,
     minTemperatureC: minTemperatureC.peak?.value ?? null,
     maxTemperatureC: maxTemperatureC.peak?.value ?? null,
-    ...getSunTimes(site.center, toInstant(date, '12:00', site.timeZone)),
+    sunrise,
+    sunset,
   };
 }
 

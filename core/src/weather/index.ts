@@ -10,4 +10,4 @@ export { getDaySpan, getSpanBounds } from './span';
 export type { WeatherFlight, WeatherSpan } from './span';
 export { isDaylightSpan, isNightFlight } from './sun';
 export * from './warnings';
-export { getStrongestWindMs, GROUND_WIND_HEIGHT_M } from './wind';
+export { getStrongestWindMs } from './wind';

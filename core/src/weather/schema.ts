@@ -26,6 +26,7 @@ export type WeatherHour = z.output<typeof weatherHourSchema>;
 /** The extremes of the known hourly values in one calendar day at the site. */
 const weatherDaySchema = z.object({
   date: dateSchema,
+  /** The most severe code between sunrise and sunset. */
   weatherCode: weatherValueSchema,
   minTemperatureC: weatherValueSchema,
   maxTemperatureC: weatherValueSchema,

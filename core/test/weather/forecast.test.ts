@@ -26,6 +26,14 @@ test.each([
   expect(findCurrentConditions({ ...forecast, current }, Date.parse(now))?.time).toBe(expectedTime);
 });
 
+test("a day's sky is the worst of its daylight hours", () => {
+  const codesByHour: Record<number, number> = { 1: 63, 12: 3 };
+  const weather = buildWeather({
+    patchHour: (_, index) => ({ weatherCode: codesByHour[index] ?? 0 }),
+  });
+  expect(weather.forecast?.days[0]?.weatherCode).toBe(3);
+});
+
 describe('freshness', () => {
   test.each([
     ['2027-06-10T07:00:00Z', false],

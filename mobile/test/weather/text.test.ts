@@ -33,8 +33,8 @@ function listWarningTexts(
 }
 
 test.each<[Partial<WeatherHour>, Partial<UnitPreferences>, string]>([
-  [{ gustMs: 14 }, {}, 'Gusts 14 m/s at 12:00–13:00; limit 12 m/s'],
-  [{ gustMs: 12 }, { speedUnit: 'kmh' }, 'Gusts 43.2 km/h at 12:00–13:00; limit 43.2 km/h'],
+  [{ gustMs: 14 }, {}, 'Gusts 14 m/s from 12:00 to 13:00; limit 12 m/s'],
+  [{ gustMs: 12 }, { speedUnit: 'kmh' }, 'Gusts 43.2 km/h from 12:00 to 13:00; limit 43.2 km/h'],
   [{ windAt10mMs: 13 }, { speedUnit: 'knots' }, 'Wind 25 kt at 12:00; limit 19.4 kt'],
   [{ temperatureC: -0.3 }, {}, 'Temperature -0.3 °C at 12:00; limit 0 °C'],
   [
@@ -42,16 +42,16 @@ test.each<[Partial<WeatherHour>, Partial<UnitPreferences>, string]>([
     { temperatureUnit: 'fahrenheit' },
     'Temperature 104.4 °F at 12:00; limit 104 °F',
   ],
-  [{ visibilityM: 4980 }, {}, 'Visibility 4.9 km at 12:00; minimum 5 km'],
-  [{ visibilityM: 300 }, {}, 'Visibility 0.3 km at 12:00; minimum 5 km'],
-  [{ gustMs: null, precipitationPercent: null }, {}, 'No data for these hours: gusts, rain'],
+  [{ visibilityM: 4980 }, {}, 'Visibility 4.9 km at 12:00; limit 5 km'],
+  [{ visibilityM: 300 }, {}, 'Visibility 0.3 km at 12:00; limit 5 km'],
+  [{ gustMs: null, precipitationPercent: null }, {}, 'No data for gusts, rain'],
 ])('%j in %j reads "%s"', (values, units, expectedText) => {
   expect(listWarningTexts(values, units)).toEqual([expectedText]);
 });
 
 test('Spanish uses a decimal comma', () => {
   expect(listWarningTexts({ windAt10mMs: 10.4 }, {}, 'es')).toEqual([
-    'Viento de 10,4 m/s (12:00); límite 10 m/s',
+    'Viento de 10,4 m/s a las 12:00; límite 10 m/s',
   ]);
 });
 

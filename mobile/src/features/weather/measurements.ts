@@ -26,7 +26,7 @@ interface DisplayUnit {
   convertValue(value: number): number;
 }
 
-function getDisplayUnit(kind: MeasuredKind, units: UnitPreferences): DisplayUnit {
+function getDisplayUnit({ kind, value }: Measurement, units: UnitPreferences): DisplayUnit {
   const { speedUnit, temperatureUnit } = units;
   switch (kind) {
     case 'wind':
@@ -43,7 +43,11 @@ function getDisplayUnit(kind: MeasuredKind, units: UnitPreferences): DisplayUnit
         convertValue: temperatureC => convertTemperature(temperatureC, temperatureUnit),
       };
     case 'visibility':
-      return { symbol: 'km', fractionDigits: 1, convertValue: distanceM => distanceM / 1000 };
+      return {
+        symbol: 'km',
+        fractionDigits: value < WEATHER_LIMITS.visibilityM ? 1 : 0,
+        convertValue: distanceM => distanceM / 1000,
+      };
     case 'precipitation':
       return { symbol: '%', fractionDigits: 0, convertValue: percent => percent };
     case 'kp':
@@ -63,7 +67,7 @@ function getGeneralLimit({ kind, value }: Measurement): number {
 }
 
 function getDisplayValue(formatter: Formatter, measurement: Measurement): number {
-  const { convertValue, fractionDigits } = getDisplayUnit(measurement.kind, formatter.units);
+  const { convertValue, fractionDigits } = getDisplayUnit(measurement, formatter.units);
   const limit = measurement.limit ?? getGeneralLimit(measurement);
   return roundAgainstLimit(convertValue(measurement.value), convertValue(limit), fractionDigits);
 }
@@ -75,7 +79,7 @@ export function formatMeasurementNumber(formatter: Formatter, measurement: Measu
 
 /** `formatMeasurementNumber` followed by the unit's symbol. */
 export function formatMeasurement(formatter: Formatter, measurement: Measurement): string {
-  const { symbol } = getDisplayUnit(measurement.kind, formatter.units);
+  const { symbol } = getDisplayUnit(measurement, formatter.units);
   return formatter.formatQuantity(getDisplayValue(formatter, measurement), symbol, 1).trim();
 }
 

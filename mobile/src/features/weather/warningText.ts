@@ -1,35 +1,76 @@
 import { KP_SLOT_MS, MS_PER_HOUR } from '@vencejo/core';
-import type { WeatherLevel, WeatherLimitWarning, WeatherWarning } from '@vencejo/core';
+import type { WeatherLevel, WeatherWarning } from '@vencejo/core';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../i18n/format';
-import { formatMeasurement, formatTimeRange } from './measurements';
+import { formatMeasurement } from './measurements';
 
-export interface WarningLine {
+interface WarningWording {
+  title: string;
+  detail: string;
+}
+
+interface WarningLine extends WarningWording {
   /** `unknown` is the line that lists every quantity without data. */
   kind: WeatherWarning['kind'] | 'unknown';
   level: WeatherWarning['level'];
+  /** The title and the detail as one sentence. */
   text: string;
 }
 
-function formatWarningHour(
-  { kind, hour }: WeatherLimitWarning,
+function joinWording({ title, detail }: WarningWording): string {
+  return `${title} ${detail}`;
+}
+
+function describeWarningTime(
+  { kind, hour }: Extract<WeatherWarning, { hour: string }>,
+  t: TFunction,
   formatter: Formatter,
   timeZone: string,
 ): string {
-  const hourMs = Date.parse(hour);
+  const formatTime = (offsetMs = 0): string =>
+    formatter.formatTime(Date.parse(hour) + offsetMs, timeZone);
   if (kind === 'kp')
-    return formatTimeRange(formatter, { startMs: hourMs, endMs: hourMs + KP_SLOT_MS }, timeZone);
+    return t('weather.warningDetail.interval', {
+      start: formatTime(),
+      end: formatTime(KP_SLOT_MS),
+    });
   if (kind === 'gusts' || kind === 'precipitation')
-    return formatTimeRange(formatter, { startMs: hourMs - MS_PER_HOUR, endMs: hourMs }, timeZone);
-  return formatter.formatTime(hour, timeZone);
+    return t('weather.warningDetail.interval', {
+      start: formatTime(-MS_PER_HOUR),
+      end: formatTime(),
+    });
+  return t('weather.warningDetail.instant', { time: formatTime() });
 }
 
-function describeUnknownWarnings(
+function getUnknownWording(
   warnings: Extract<WeatherWarning, { level: 'unknown' }>[],
   t: TFunction,
-): string {
+): WarningWording {
   const quantities = warnings.map(({ kind }) => t(`weather.quantity.${kind}`)).join(', ');
-  return t('weather.warning.unknown', { quantities });
+  return { title: t('weather.noData'), detail: t('weather.warningDetail.unknown', { quantities }) };
+}
+
+function getWarningWording(
+  warning: WeatherWarning,
+  t: TFunction,
+  formatter: Formatter,
+  timeZone: string,
+): WarningWording {
+  if (warning.level === 'unknown') return getUnknownWording([warning], t);
+  if (warning.kind === 'night')
+    return { title: t('weather.warningTitle.night'), detail: t('weather.warningDetail.night') };
+  const time = describeWarningTime(warning, t, formatter, timeZone);
+  if (warning.kind === 'thunderstorm')
+    return { title: t('weather.warningTitle.thunderstorm'), detail: time };
+  return {
+    title: t(`weather.warningTitle.${warning.kind}`, {
+      value: formatMeasurement(formatter, warning),
+    }),
+    detail: t('weather.warningDetail.limit', {
+      time: warning.isOutlook ? t('weather.warningDetail.outlook') : time,
+      limit: formatMeasurement(formatter, { ...warning, value: warning.limit }),
+    }),
+  };
 }
 
 export function describeWeatherWarning(
@@ -38,17 +79,7 @@ export function describeWeatherWarning(
   formatter: Formatter,
   timeZone: string,
 ): string {
-  if (warning.level === 'unknown') return describeUnknownWarnings([warning], t);
-  if (warning.kind === 'night') return t('weather.warning.night');
-  if (warning.kind === 'thunderstorm')
-    return t('weather.warning.thunderstorm', {
-      hour: formatter.formatTime(warning.hour, timeZone),
-    });
-  return t(`weather.warning.${warning.isOutlook ? 'kpOutlook' : warning.kind}`, {
-    value: formatMeasurement(formatter, warning),
-    limit: formatMeasurement(formatter, { ...warning, value: warning.limit }),
-    hour: formatWarningHour(warning, formatter, timeZone),
-  });
+  return joinWording(getWarningWording(warning, t, formatter, timeZone));
 }
 
 /** One line for each warning, except that all unknown quantities share the last line. */
@@ -58,19 +89,17 @@ export function describeWeatherWarnings(
   formatter: Formatter,
   timeZone: string,
 ): WarningLine[] {
-  const lines = warnings
-    .filter(({ level }) => level !== 'unknown')
+  const lines: Omit<WarningLine, 'text'>[] = warnings
+    .filter(warning => warning.level !== 'unknown')
     .map(warning => ({
       kind: warning.kind,
       level: warning.level,
-      text: describeWeatherWarning(warning, t, formatter, timeZone),
+      ...getWarningWording(warning, t, formatter, timeZone),
     }));
   const unknowns = warnings.filter(warning => warning.level === 'unknown');
-  if (unknowns.length === 0) return lines;
-  return [
-    ...lines,
-    { kind: 'unknown', level: 'unknown', text: describeUnknownWarnings(unknowns, t) },
-  ];
+  if (unknowns.length > 0)
+    lines.push({ kind: 'unknown', level: 'unknown', ...getUnknownWording(unknowns, t) });
+  return lines.map(line => ({ ...line, text: joinWording(line) }));
 }
 
 export function describeWeatherLevel(level: WeatherLevel, t: TFunction): string {

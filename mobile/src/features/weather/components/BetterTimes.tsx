@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, DividedList, Row, Stack, Text, Touchable } from '../../../components/ui';
+import { showToast } from '../../../feedback';
 import { useNow } from '../../../hooks';
 import { useFormatter } from '../../../i18n';
 import { colors, radii, spacing } from '../../../theme';
@@ -36,13 +37,19 @@ function WindowRow({ betterTime, flight, timeZone, onSelect }: WindowRowProps): 
     ...(isKpOutlook ? [t('weather.betterTimes.kpOutlook')] : []),
     ...(conditions.stale ? [t('weather.betterTimes.stale')] : []),
   ];
+
+  async function selectWindow(): Promise<void> {
+    await onSelect(start);
+    showToast(t('weather.betterTimes.moved', { time }));
+  }
+
   return (
     <Touchable
       aria-label={t('weather.betterTimes.moveTo', {
         time,
         details: [summary, ...notes].join('. '),
       })}
-      onPress={() => onSelect(start)}
+      onPress={selectWindow}
     >
       <Row gap="md" style={styles.row}>
         <Stack fill style={styles.labels}>

@@ -70,6 +70,7 @@ export function ConditionsSummary({
           </Text>
         </Stack>
       </Row>
+      {missingForecastNotice}
       {stale && updatedAt ? (
         <Banner
           tone="warning"
@@ -78,7 +79,6 @@ export function ConditionsSummary({
           action={onRefresh && { label: t('common.retry'), onPress: onRefresh }}
         />
       ) : null}
-      {missingForecastNotice}
       <WarningList
         warnings={warnings.filter(warning => !missingForecastNotice || warning.level !== 'unknown')}
         timeZone={timeZone}

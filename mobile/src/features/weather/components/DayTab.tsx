@@ -8,6 +8,7 @@ import { useFormatter } from '../../../i18n';
 import { colors, radii, spacing } from '../../../theme';
 import { SKY_ICONS, WEATHER_APPEARANCES } from '../appearance';
 import { formatMeasurementNumber } from '../measurements';
+import { describeWeatherLevel } from '../warningText';
 
 interface DayTabProps {
   weather: Weather;
@@ -33,7 +34,6 @@ export function DayTab(props: DayTabProps): ReactNode {
   const formatter = useFormatter();
   const sky = getSkyCondition(day.weatherCode);
   const level = getDaylightLevel(props);
-  const hasWarnings = level === 'high' || level === 'caution';
   const [maximum, minimum] = [day.maxTemperatureC, day.minTemperatureC].map(value =>
     value === null ? '–' : `${formatMeasurementNumber(formatter, { kind: 'temperature', value })}°`,
   );
@@ -41,8 +41,8 @@ export function DayTab(props: DayTabProps): ReactNode {
     formatter.formatDay(day.date),
     t(`weather.sky.${sky}`),
     `${maximum} / ${minimum}`,
-    isFlightDay && t('weather.days.flightDay'),
-    hasWarnings && t('weather.days.hasWarnings'),
+    isFlightDay && t('weather.flightDay'),
+    level !== 'clear' && describeWeatherLevel(level, t),
   ];
   return (
     <Touchable
@@ -57,7 +57,7 @@ export function DayTab(props: DayTabProps): ReactNode {
       </Text>
       <View style={styles.sky}>
         <Icon icon={SKY_ICONS.day[sky]} size={24} color="navy" />
-        {hasWarnings && (
+        {level !== 'clear' && (
           <View style={styles.warningMark}>
             <Icon {...WEATHER_APPEARANCES[level]} size={14} />
           </View>

@@ -1,16 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Row, Stack, Text } from '../../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Stack, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import type { Tone } from '../../../theme';
 import type { LabelledValue } from '../snapshotText';
 
-/** Three columns, or fewer when large text needs the width. */
+const COLUMN_COUNT = 3;
+
+/** Wraps into fewer columns when large text needs the width. */
 export function ValueGrid({ items }: { items: (LabelledValue & { tone?: Tone })[] }): ReactNode {
   return (
-    <Row wrap gap="xs" align="flex-start" style={styles.grid}>
-      {items.map(({ label, value, tone }) => (
-        <Stack key={label} accessible style={styles.cell}>
+    <View style={styles.grid}>
+      {items.map(({ label, value, tone }, index) => (
+        <Stack key={label} accessible style={(index + 1) % COLUMN_COUNT > 0 && styles.innerCell}>
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -19,11 +21,11 @@ export function ValueGrid({ items }: { items: (LabelledValue & { tone?: Tone })[
           </Text>
         </Stack>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
-  cell: { minWidth: '32%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  innerCell: { minWidth: '33%' },
 });

@@ -1,7 +1,6 @@
 import type { WeatherWarning } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge, Icon, Row, Stack, Text } from '../../../components/ui';
 import { useFormatter } from '../../../i18n';
 import { WARNING_ICONS, WEATHER_APPEARANCES } from '../appearance';
@@ -18,15 +17,18 @@ export function WarningList({ warnings, timeZone }: WarningListProps): ReactNode
   if (lines.length === 0) return null;
   return (
     <Stack role="list" gap="md">
-      {lines.map(({ kind, level, text }) => (
-        <Row key={kind} role="listitem" align="flex-start" testID={`weather-warning-${kind}`}>
+      {lines.map(({ kind, level, title, detail }) => (
+        <Row key={kind} role="listitem" accessible gap="md" testID={`weather-warning-${kind}`}>
           <Icon icon={WARNING_ICONS[kind]} tone={WEATHER_APPEARANCES[level].tone} />
-          <Text style={styles.text}>{text}</Text>
+          <Stack fill>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          </Stack>
           <Badge label={t(`weather.level.${level}`)} tone={WEATHER_APPEARANCES[level].tone} />
         </Row>
       ))}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1, lineHeight: 20 } });

@@ -74,7 +74,7 @@ export function WeatherCard({
           })}
           timeZone={timeZone}
           missingForecastNotice={missingForecastNotice}
-          onRefresh={refresh}
+          onRefresh={missingForecastNotice ? undefined : refresh}
         />
       </Card>
       {children}

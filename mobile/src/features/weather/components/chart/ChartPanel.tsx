@@ -31,6 +31,8 @@ interface ChartPanelProps extends PanelProps {
   domain: [min: number, max: number];
   /** At most two, in ascending order. */
   limits: { value: number; color?: string }[];
+  /** Labelled on the value axis, to give the plot a scale. */
+  peakValue?: number;
   renderSeries(scale: ChartScale): ReactNode;
 }
 
@@ -92,6 +94,24 @@ function LimitLines({
   });
 }
 
+/** Omitted where it would overlap a limit's label. */
+function PeakLabel({
+  kind,
+  limits,
+  peakValue,
+  scale,
+}: Pick<ChartPanelProps, 'kind' | 'limits' | 'peakValue'> & { scale: ChartScale }): ReactNode {
+  const formatter = useFormatter();
+  if (peakValue === undefined) return null;
+  const y = scale.getY(peakValue);
+  if (limits.some(({ value }) => Math.abs(scale.getY(value) - y) < 1.5 * LABEL_HEIGHT)) return null;
+  return (
+    <ChartLabel x={VALUE_AXIS_WIDTH - 4} y={y + 4} textAnchor="end">
+      {formatMeasurementNumber(formatter, { kind, value: peakValue })}
+    </ChartLabel>
+  );
+}
+
 /** One quantity over a day. Screen readers skip the plot and read the selected hour's values. */
 export function ChartPanel(props: ChartPanelProps): ReactNode {
   const { frame, title, value, legend, kind, height, limits, renderSeries, onSelectTime } = props;
@@ -121,6 +141,7 @@ export function ChartPanel(props: ChartPanelProps): ReactNode {
           <Svg width={frame.width} height={height + TIME_AXIS_HEIGHT}>
             <TimeBackground frame={frame} height={height} />
             <LimitLines frame={frame} kind={kind} limits={limits} scale={scale} />
+            <PeakLabel kind={kind} limits={limits} peakValue={props.peakValue} scale={scale} />
             <Line x1={cursorX} x2={cursorX} y1={0} y2={height} stroke={colors.controlOutline} />
             {renderSeries(scale)}
           </Svg>

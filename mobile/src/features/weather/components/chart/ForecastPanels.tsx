@@ -13,7 +13,7 @@ import { colors } from '../../../../theme';
 import type { ConditionTexts } from '../../snapshotText';
 import { ChartPanel } from './ChartPanel';
 import type { PanelProps } from './ChartPanel';
-import { listKnownValues, toChartPoints } from './geometry';
+import { findPeakValue, listKnownValues, toChartPoints } from './geometry';
 import type { ChartScale } from './geometry';
 import { Legend } from './Legend';
 import { HourBars, LineSeries, MARK_STYLES } from './marks';
@@ -56,11 +56,10 @@ export function WindPanel({
   const height = useFormatter().formatHeight(flight.maxHeightM);
   const aloft = toChartPoints(hours, hour => getStrongestWindMs(hour, flight.maxHeightM));
   const ground = toChartPoints(hours, hour => hour.windAt10mMs);
-  const gusts = toChartPoints(hours, hour => hour.gustMs);
-  const maxMs = Math.max(
-    WEATHER_LIMITS.gustMs,
-    ...listKnownValues([...aloft, ...ground, ...gusts]),
-  );
+  // The first row's gusts belong to the previous day.
+  const gusts = toChartPoints(hours.slice(1), hour => hour.gustMs);
+  const peakMs = findPeakValue([...aloft, ...ground, ...gusts]);
+  const maxMs = Math.max(WEATHER_LIMITS.gustMs, peakMs ?? 0);
   const legendItems = [
     {
       label: t('weather.label.upToHeight', { height }),
@@ -78,6 +77,7 @@ export function WindPanel({
       value={texts.direction}
       legend={<Legend items={legendItems} />}
       height={132}
+      peakValue={peakMs}
       domain={[0, maxMs * WIND_HEADROOM_FACTOR]}
       limits={[{ value: getWindLimitMs(flight.windLimitMs) }, { value: WEATHER_LIMITS.gustMs }]}
       renderSeries={scale => (
@@ -131,6 +131,7 @@ export function TemperaturePanel({ hours, texts, ...panel }: ForecastPanelProps)
       title={t('weather.label.temperature')}
       value={texts.temperature}
       height={56}
+      peakValue={findPeakValue(points)}
       domain={[
         Math.min(...plottedC) - TEMPERATURE_MARGIN_C,
         Math.max(...plottedC) + TEMPERATURE_MARGIN_C,

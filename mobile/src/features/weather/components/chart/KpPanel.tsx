@@ -19,11 +19,11 @@ const BAR_GAP = 4;
 const MIN_LABELLED_BAR_SIZE = 12;
 
 function getBarStyle(source: KpSlot['source'], tone: Tone): MarkStyle {
-  const { foreground, background } = tones[tone];
+  const { foreground } = tones[tone];
   return {
     observed: { fill: foreground, stroke: foreground },
-    forecast: { fill: background, stroke: foreground },
-    outlook: { fill: colors.surface, stroke: foreground, strokeDasharray: [2, 2] },
+    forecast: { fill: foreground, fillOpacity: 0.08, stroke: foreground },
+    outlook: { fill: 'none', stroke: foreground, strokeDasharray: [2, 2] },
   }[source];
 }
 

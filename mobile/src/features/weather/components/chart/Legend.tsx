@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Row, Stack, Text } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
@@ -15,7 +15,7 @@ interface LegendItem {
 
 export function Legend({ items }: { items: LegendItem[] }): ReactNode {
   return (
-    <Row wrap gap="lg" style={styles.legend}>
+    <View style={styles.legend}>
       {items.map(({ label, style, value }) => (
         <Stack key={label} accessible>
           <Row gap="xs">
@@ -33,8 +33,10 @@ export function Legend({ items }: { items: LegendItem[] }): ReactNode {
           {value ? <Text variant="bodyStrong">{value}</Text> : null}
         </Stack>
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ legend: { rowGap: spacing.xs } });
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+});

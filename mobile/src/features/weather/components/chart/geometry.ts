@@ -53,6 +53,11 @@ export function listKnownValues(points: ChartPoint[]): number[] {
   return points.flatMap(({ value }) => value ?? []);
 }
 
+export function findPeakValue(points: ChartPoint[]): number | undefined {
+  const values = listKnownValues(points);
+  return values.length > 0 ? Math.max(...values) : undefined;
+}
+
 export function toChartPoints<Row extends { time: string }>(
   rows: Row[],
   getValue: (row: Row) => number | null,
