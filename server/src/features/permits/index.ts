@@ -1,6 +1,33 @@
+import { permitSummaryMailSchema } from '@vencejo/core';
+import { Router } from 'express';
 import type { AppContext } from '../../context';
+import { getCallerId } from '../../http/caller';
+import { parseInput } from '../../http/errors';
+import { createRateLimit } from '../../http/rateLimit';
+import { loadUser } from '../account/loadUser';
 import type { ServerFeature } from '../feature';
+import { composeSummaryMail } from './messages';
 
-export function createPermitsFeature(_context: AppContext): ServerFeature {
-  return {};
+const MAX_MAILS_PER_HOUR = 10;
+
+export function createPermitsFeature(context: AppContext): ServerFeature {
+  const router = Router();
+  const limitMails = createRateLimit(context, {
+    name: 'permit-summary',
+    maxCount: MAX_MAILS_PER_HOUR,
+    windowSeconds: 3600,
+  });
+
+  router.post('/permits/summary-mail', async (request, response) => {
+    const input = parseInput(permitSummaryMailSchema, request.body);
+    const user = await loadUser(context.db, getCallerId(response));
+    await limitMails(user.id);
+    await context.mailer.sendMail({
+      ...composeSummaryMail(input.language ?? user.language, input),
+      to: user.email,
+    });
+    response.status(204).end();
+  });
+
+  return { router };
 }
