@@ -6,4 +6,5 @@ export * from './useIsOnline';
 export * from './useNow';
 export * from './useOpenUrl';
 export * from './useRootNavigation';
+export * from './useSettledValue';
 export * from './useToday';
