@@ -32,7 +32,7 @@ export interface BetterTime {
   isKpOutlook: boolean;
 }
 
-export type NoBetterTimeReason =
+type NoBetterTimeReason =
   | 'notamsNotCurrent'
   | 'noForecast'
   | 'noticePeriod'
@@ -41,7 +41,7 @@ export type NoBetterTimeReason =
   | 'unknownWeather'
   | 'notams';
 
-export interface BetterTimesResult {
+interface BetterTimesResult {
   windows: BetterTime[];
   /** Null unless `windows` is empty. */
   emptyReason: NoBetterTimeReason | null;

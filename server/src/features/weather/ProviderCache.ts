@@ -36,7 +36,7 @@ interface CacheEntry<Value> {
 
 type FetchValue<Value> = () => Promise<ProviderResponse<Value>>;
 
-export interface CachedValue<Value> {
+interface CachedValue<Value> {
   value: Value;
   updatedAt: string;
   stale: boolean;
