@@ -131,7 +131,7 @@ export class RecordStore {
     });
   }
 
-  /** Queues the deletion of a record and of the account's own records that belong to it. */
+  /** Queues the deletion of a record and hides the records that belong to it. */
   deleteRecord(id: string): Promise<void> {
     return this.write(() => {
       const entry = this.entries.get(id);
@@ -139,7 +139,6 @@ export class RecordStore {
       const deletion = this.queueChange(entry, { op: 'delete', fields: {} });
       const childDeletions = this.index
         .findCascadingIds(id)
-        .filter(childId => this.isOwnRecord(childId))
         .flatMap(childId => this.entries.get(childId) ?? [])
         .map(child => this.queueChange(child, { op: 'delete', fields: {}, cascadeParentId: id }));
       return { entries: [deletion, ...childDeletions] };

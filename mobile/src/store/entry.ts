@@ -6,7 +6,7 @@ export interface QueuedChange extends Change {
   sequence: number;
   /** The server's refusal. A held change is not sent again until it is released. */
   hold: ChangeResult | null;
-  /** Set on a deletion that follows from the deletion of record `cascadeParentId`. */
+  /** Marks a deletion that is never sent: it hides the record until that parent's is decided. */
   cascadeParentId?: string;
 }
 

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client';
 import { hasErrorCode } from '../api/errors';
 import type { RecordStore } from '../store/RecordStore';
+import { finishCascadedDeletions } from './cascadedDeletions';
 import { writeEntries } from './EntryBatch';
 import { releaseResolvedHolds, releaseTransientHolds } from './holds';
 import { listSendableChanges } from './outbox';
@@ -86,6 +87,7 @@ export class SyncEngine {
     const pushError = await pushQueue(this.scope).catch((error: unknown) => error);
     await pullChanges(this.scope);
     await writeEntries(this.scope.store, batch => {
+      finishCascadedDeletions(batch);
       resolveDeletedCopies(batch);
       releaseResolvedHolds(batch);
     });

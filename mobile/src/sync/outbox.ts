@@ -11,15 +11,9 @@ function dependsOnParent(
   parent: RecordEntry,
   blockedIds: Set<string>,
 ): boolean {
-  // A cascaded deletion waits for its parent's, which the server may refuse.
-  if (change.op === 'delete') return parent.queue.some(({ op }) => op === 'delete');
   const [creation] = parent.queue;
   if (getServerFields(parent) || !creation) return false;
   return blockedIds.has(parent.id) || creation.sequence > change.sequence;
-}
-
-function getDependencyIds({ entity, fields, cascadeParentId }: QueuedChange): string[] {
-  return cascadeParentId ? [cascadeParentId] : getReferencedIds(entity, fields);
 }
 
 /** The queued changes in the order made, without those that are held or depend on a held one. */
@@ -32,9 +26,11 @@ export function listSendableChanges(unsyncedEntries: RecordEntry[]): QueuedChang
   const sendable: QueuedChange[] = [];
 
   for (const { entry, change } of queue) {
-    const parents = getDependencyIds(change).flatMap(id => entriesById.get(id) ?? []);
-    if (change.hold || parents.some(parent => dependsOnParent(change, parent, blockedIds)))
-      blockedIds.add(entry.id);
+    const parents = getReferencedIds(change.entity, change.fields).flatMap(
+      id => entriesById.get(id) ?? [],
+    );
+    const isWaiting = parents.some(parent => dependsOnParent(change, parent, blockedIds));
+    if (isWaiting || change.hold || change.cascadeParentId) blockedIds.add(entry.id);
     if (!blockedIds.has(entry.id)) sendable.push(change);
   }
   return sendable;

@@ -2,6 +2,7 @@ import { ENTITIES, ENTITY_SCHEMAS, mergeChange, pickFields } from '@vencejo/core
 import type { ChangeResult, SyncRecord } from '@vencejo/core';
 import { combineEdits, createEntry, enqueueChange, getLastKnownFields } from '../store/entry';
 import type { RecordEntry } from '../store/entry';
+import { cancelCascadedDeletions } from './cascadedDeletions';
 import type { EntryBatch } from './EntryBatch';
 import { addLostEdit, getLostValues, rebaseLostEdit } from './lostEdit';
 import { hasDeletedParent, hasUnsentFlight, undeleteRecord } from './undelete';
@@ -55,13 +56,6 @@ export function applyServerRecords(batch: EntryBatch, records: SyncRecord[]): vo
     } else {
       batch.setEntry(applyLiveRecord(entry ?? createEntry(record.entity, record.id), record));
     }
-  }
-}
-
-function cancelCascadedDeletions(batch: EntryBatch, parentId: string): void {
-  for (const entry of batch.listUnsyncedEntries()) {
-    const queue = entry.queue.filter(change => change.cascadeParentId !== parentId);
-    if (queue.length < entry.queue.length) batch.setEntry({ ...entry, queue });
   }
 }
 

@@ -4,7 +4,7 @@ import { discardLostEdit, restoreDeletedRecord } from '../../../mobile/src/sync/
 import { startTestServer } from '../../../server/test/support/testServer';
 import type { TestServer } from '../../../server/test/support/testServer';
 import { buildChecklistRun, flyFlight, LANDING, openPhonePair } from '../../support/syncScenarios';
-import { syncInOrder } from '../../support/TestPhone';
+import { passRequest, syncInOrder } from '../../support/TestPhone';
 import type { TestPhone } from '../../support/TestPhone';
 
 let server: TestServer;
@@ -51,6 +51,17 @@ test('a flight flown offline brings its deleted drone back as retired', async ()
   await syncInOrder(second, first);
   expectWholeFlight(first, flightId);
   expect(first.getRecord('drone', droneId)?.status).toBe('retired');
+});
+
+test("a draft's deletion, sent twice, spares the checklists of the flight flown in between", async () => {
+  const { first, second, flightId } = await openPhonePair(server);
+  await first.store.deleteRecord(flightId);
+  first.handleRequest = sendRequest => sendRequest().then(() => Promise.reject(new Error('Lost')));
+  await first.account.sync.syncNow();
+  first.handleRequest = passRequest;
+  await flyFlight(second, flightId);
+  await syncInOrder(second, first);
+  expectWholeFlight(first, flightId);
 });
 
 test('a flown flight survives deletions across a sign-out', async () => {

@@ -1,16 +1,15 @@
 import type { Change, ChangeResult, PushRequest, PushResponse } from '@vencejo/core';
-import { and, eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { appliedChanges } from '../../db/schema/records';
 import { HttpError } from '../../http/errors';
 import { lockAccount } from '../account/lockAccount';
 import type { LockedAccount } from '../plans/limits';
 import { loadUsage } from '../plans/usage';
 import { canReadRecord } from './access';
 import { applyChange } from './applyChange';
+import { loadChangeResults, saveChangeResults } from './changeResults';
 import type { RecordHandlers } from './recordHandler';
 import { findRecords, toSyncRecord } from './recordRepository';
-import { findMissingRevisions, getCheckpoint, loadStreamHeads } from './revisions';
+import { findMissingRevisions, loadCheckpoint } from './revisions';
 
 interface PushScope {
   account: LockedAccount;
@@ -30,13 +29,10 @@ async function attemptChange(
   const { id, entity } = change;
   const handlers = areaHandlers.flatMap(area => area[entity] ?? []);
   try {
-    return await account.transaction.transaction(async transaction => {
-      const result = { id, ...(await applyChange({ ...account, transaction }, handlers, change)) };
-      // An edit of a deleted record had no effect, and can still apply if the record is undeleted.
-      if (result.code !== 'record_deleted')
-        await transaction.insert(appliedChanges).values({ userId: account.user.id, id, result });
-      return result;
-    });
+    const outcome = await account.transaction.transaction(transaction =>
+      applyChange({ ...account, transaction }, handlers, change),
+    );
+    return { id, ...outcome };
   } catch (error) {
     if (error instanceof HttpError) return toRefusal(change, error);
     logger.error({ err: error, entity }, 'Change failed');
@@ -45,20 +41,7 @@ async function attemptChange(
 }
 
 async function applyChanges(scope: PushScope, changes: Change[]): Promise<ChangeResult[]> {
-  const { account } = scope;
-  const earlierRows = await account.transaction
-    .select()
-    .from(appliedChanges)
-    .where(
-      and(
-        eq(appliedChanges.userId, account.user.id),
-        inArray(
-          appliedChanges.id,
-          changes.map(change => change.id),
-        ),
-      ),
-    );
-  const knownResults = new Map(earlierRows.map(row => [row.id, row.result]));
+  const knownResults = await loadChangeResults(scope.account, changes);
   const refusedRecordIds = new Set<string>();
   const results: ChangeResult[] = [];
 
@@ -71,6 +54,7 @@ async function applyChanges(scope: PushScope, changes: Change[]): Promise<Change
     knownResults.set(change.id, result);
     results.push(result);
   }
+  await saveChangeResults(scope.account, results);
   return results;
 }
 
@@ -95,7 +79,7 @@ export function pushChanges(
     return {
       results,
       records: rows.filter(row => canReadRecord(user, row)).map(row => toSyncRecord(user, row)),
-      checkpoint: getCheckpoint(user, await loadStreamHeads(transaction, user)),
+      checkpoint: await loadCheckpoint(transaction, user),
       account: { user, usage: await loadUsage(transaction, user, now) },
     };
   });

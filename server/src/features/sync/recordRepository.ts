@@ -1,6 +1,7 @@
 import { ENTITIES, getReferencedIds } from '@vencejo/core';
 import type { Entity, Fields, SyncRecord, User } from '@vencejo/core';
 import { and, arrayContains, eq, inArray, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Queryable, Transaction } from '../../db/client';
 import { records, revisions } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
@@ -37,17 +38,29 @@ export function findReferringRecords(
     .where(and(arrayContains(records.referencedIds, [id]), inArray(records.entity, entities)));
 }
 
-async function createRevision(
+/** Inserts or replaces `row` as its owner's next revision, in one statement. */
+async function upsertRow(
   transaction: Transaction,
-  ownerId: string,
-): Promise<Pick<RecordRow, 'revision' | 'version'>> {
-  const version = sql`(select coalesce(max(${revisions.version}), 0) + 1 from ${revisions} where ${eq(revisions.ownerId, ownerId)})`;
-  const [revision] = await transaction
-    .insert(revisions)
-    .values({ ownerId, version })
-    .returning({ revision: revisions.id, version: revisions.version });
-  if (!revision) throw new Error('The insert into revisions returned no row');
-  return revision;
+  row: Omit<RecordRow, 'revision' | 'version'>,
+): Promise<void> {
+  const { ownerId } = row;
+  const revision = randomUUID();
+  const nextVersion = sql`(select coalesce(max(${revisions.version}), 0) + 1 from ${revisions} where ${eq(revisions.ownerId, ownerId)})`;
+  const newRevision = transaction
+    .$with('new_revision')
+    .as(
+      transaction
+        .insert(revisions)
+        .values({ id: revision, ownerId, version: nextVersion })
+        .returning({ version: revisions.version }),
+    );
+  const values = { ...row, revision, version: sql`(select version from ${newRevision})` };
+  const { id, ...updatedValues } = values;
+  await transaction
+    .with(newRevision)
+    .insert(records)
+    .values(values)
+    .onConflictDoUpdate({ target: records.id, set: updatedValues });
 }
 
 /**
@@ -75,19 +88,18 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
     audience: null,
     assigneeId: null,
   };
-  const values = {
+  const fieldsLength = JSON.stringify(fields).length;
+  await upsertRow(transaction, {
+    id,
+    entity,
+    ownerId,
     fields,
-    fieldsLength: JSON.stringify(fields).length,
+    fieldsLength,
     referencedIds,
     deleted,
     updatedAt: now,
     ...sharing,
-    ...(await createRevision(transaction, ownerId)),
-  };
-  await transaction
-    .insert(records)
-    .values({ id, entity, ownerId, ...values })
-    .onConflictDoUpdate({ target: records.id, set: values });
+  });
 
   if (
     sharing.teamId === teamId &&

@@ -34,6 +34,16 @@ export function getCheckpoint(user: User, heads: StreamPosition[]): string {
   return head.revision;
 }
 
+export async function loadCheckpoint(db: Queryable, user: User): Promise<string> {
+  const heads = await db
+    .select({ ownerId: revisions.ownerId, revision: revisions.id, version: revisions.version })
+    .from(revisions)
+    .where(eq(revisions.ownerId, user.id))
+    .orderBy(desc(revisions.version))
+    .limit(1);
+  return getCheckpoint(user, heads);
+}
+
 export async function findMissingRevisions(db: Queryable, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
   const rows = await db
