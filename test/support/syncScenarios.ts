@@ -17,6 +17,16 @@ export function buildChecklistRun(flightId: string, phase: ChecklistPhase = 'pla
   return { flightId, phase, items };
 }
 
+export function buildIncident(flightId: string): EntityInput<'incident'> {
+  return {
+    date: '2027-03-01',
+    type: 'collision',
+    severity: 'low',
+    description: 'Bird strike',
+    flightIds: [flightId],
+  };
+}
+
 export function buildAttachment(name: string): FileRef {
   return {
     id: randomUUID(),

@@ -80,6 +80,11 @@ export function hasLocalWork(entry: RecordEntry): boolean {
   return entry.queue.length > 0 || entry.lostEdit !== null;
 }
 
+/** Like `hasLocalWork`, but false for a deleted copy that is kept only for other records' sake. */
+export function hasUserEdits(entry: RecordEntry): boolean {
+  return entry.queue.length > 0 || Object.keys(entry.lostEdit?.fields ?? {}).length > 0;
+}
+
 /** The latest value and the earliest base of each field that `edits` name. */
 export function combineEdits(edits: Pick<Change, 'fields' | 'base'>[]): {
   fields: Fields;

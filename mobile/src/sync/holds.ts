@@ -1,6 +1,6 @@
-import { PLAN_LIMITS } from '@vencejo/core';
+import { PLAN_LIMITS, REFERENCES } from '@vencejo/core';
 import type { ChangeResult } from '@vencejo/core';
-import { getHold, getParentIds, getServerFields, releaseHold } from '../store/entry';
+import { getHold, getParentIds, releaseHold } from '../store/entry';
 import type { RecordEntry } from '../store/entry';
 import type { EntryBatch } from './EntryBatch';
 
@@ -14,12 +14,15 @@ function isHoldResolved(batch: EntryBatch, entry: RecordEntry): boolean {
     // Storage can have room and still too little, so the room must have changed since the refusal.
     return max === null || (used < max && (used !== hold.used || max !== hold.max));
   }
-  const parents = getParentIds(entry).map(id => {
-    const parent = batch.getEntry(id);
-    return parent ? getServerFields(parent) : null;
-  });
-  if (hold.code === 'drone_retired') return parents.every(drone => drone?.status === 'active');
-  return hold.code === 'missing_reference' && !parents.includes(null);
+  const parents = getParentIds(entry).map(id => batch.getEntry(id)?.server);
+  if (hold.code === 'drone_retired')
+    return parents.every(drone => drone?.fields.status === 'active');
+  if (hold.code !== 'missing_reference') return false;
+  const outlivesParents = REFERENCES[entry.entity]?.onDelete === 'keep';
+  return parents.every(
+    parent =>
+      parent && (!parent.deleted || (outlivesParents && batch.store.isOwnRecord(parent.id))),
+  );
 }
 
 /** Releases the changes held by a plan limit that now has room, or by a record that is now usable. */

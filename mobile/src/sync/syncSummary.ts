@@ -1,5 +1,11 @@
 import type { ChangeResult } from '@vencejo/core';
-import { getHold, getParentIds, getServerFields } from '../store/entry';
+import {
+  getHold,
+  getLocalFields,
+  getParentIds,
+  getServerFields,
+  hasUserEdits,
+} from '../store/entry';
 import type { LostEdit, RecordEntry } from '../store/entry';
 import { listSendableChanges } from './outbox';
 import { hasDeletedParent } from './undelete';
@@ -28,6 +34,19 @@ function listDependents(id: string, blockedEntries: RecordEntry[]): RecordEntry[
   return [...new Set(dependents)];
 }
 
+function findBlockingIssue(entry: RecordEntry, blockedEntries: RecordEntry[]): SyncIssue | null {
+  const hold = getHold(entry);
+  if (!hold && !entry.lostEdit?.deletedCopy) return null;
+  const dependents = listDependents(entry.id, blockedEntries);
+  if (hold) return { kind: 'held', entry, hold, dependents };
+  return [entry, ...dependents].some(hasUserEdits) ? { kind: 'deleted', entry, dependents } : null;
+}
+
+function findConflictIssue(entry: RecordEntry): SyncIssue | null {
+  const { lostEdit } = entry;
+  return lostEdit && getLocalFields(entry) && { kind: 'conflict', entry, lostEdit, dependents: [] };
+}
+
 export function summarizeSync(unsyncedEntries: RecordEntry[]): SyncSummary {
   const entriesById = new Map(unsyncedEntries.map(entry => [entry.id, entry]));
   const getEntry = (id: string): RecordEntry | undefined => entriesById.get(id);
@@ -43,18 +62,12 @@ export function summarizeSync(unsyncedEntries: RecordEntry[]): SyncSummary {
   }
 
   const blockedEntries = unsyncedEntries.filter(isBlockedByParent);
-  const issues: SyncIssue[] = [];
-  for (const entry of unsyncedEntries) {
-    const { id, lostEdit } = entry;
-    const hold = getHold(entry);
-    if (lostEdit && !lostEdit.deletedCopy)
-      issues.push({ kind: 'conflict', entry, lostEdit, dependents: [] });
-    if ((!hold && !lostEdit?.deletedCopy) || isBlockedByParent(entry)) continue;
-    const dependents = listDependents(id, blockedEntries);
-    issues.push(
-      hold ? { kind: 'held', entry, hold, dependents } : { kind: 'deleted', entry, dependents },
-    );
-  }
+  const issues = [
+    ...unsyncedEntries
+      .filter(entry => !isBlockedByParent(entry))
+      .flatMap(entry => findBlockingIssue(entry, blockedEntries) ?? []),
+    ...unsyncedEntries.flatMap(entry => findConflictIssue(entry) ?? []),
+  ];
   const dependents = new Set(issues.flatMap(issue => issue.dependents));
   const waitingEntries = unsyncedEntries.filter(
     entry => entry.queue.length > 0 && !getHold(entry) && !dependents.has(entry),

@@ -1,6 +1,12 @@
 import { isFlownStatus, REFERENCES, setOwnerField } from '@vencejo/core';
 import type { Fields } from '@vencejo/core';
-import { createEntry, getCascadeParentId, getLastKnownFields, toTombstone } from '../store/entry';
+import {
+  createEntry,
+  getCascadeParentId,
+  getLastKnownFields,
+  hasUserEdits,
+  toTombstone,
+} from '../store/entry';
 import type { RecordEntry } from '../store/entry';
 import type { EntryBatch } from './EntryBatch';
 import { rebaseLostEdit } from './lostEdit';
@@ -79,8 +85,7 @@ export function hasDeletedParent(batch: Pick<EntryBatch, 'getEntry'>, entry: Rec
 /** Whether the entry, or one that is blocked without it, holds an edit that the user made. */
 function hasDependentWork(batch: EntryBatch, entry: RecordEntry): boolean {
   return (
-    entry.queue.length > 0 ||
-    Object.keys(entry.lostEdit?.fields ?? {}).length > 0 ||
+    hasUserEdits(entry) ||
     batch.listBlockedDependents(entry.id).some(dependent => hasDependentWork(batch, dependent))
   );
 }

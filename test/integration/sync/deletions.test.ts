@@ -3,7 +3,13 @@ import { buildFlightFields } from '../../../core/test/support/records';
 import { discardLostEdit, restoreDeletedRecord } from '../../../mobile/src/sync/resolutions';
 import { startTestServer } from '../../../server/test/support/testServer';
 import type { TestServer } from '../../../server/test/support/testServer';
-import { buildChecklistRun, flyFlight, LANDING, openPhonePair } from '../../support/syncScenarios';
+import {
+  buildChecklistRun,
+  buildIncident,
+  flyFlight,
+  LANDING,
+  openPhonePair,
+} from '../../support/syncScenarios';
 import { passRequest, syncInOrder } from '../../support/TestPhone';
 import type { TestPhone } from '../../support/TestPhone';
 
@@ -143,13 +149,7 @@ test('discarding a deleted draft discards the child that waited for it', async (
 
 test('an incident linked to a deleted draft syncs', async () => {
   const { second, flightId } = await openPairAfterDeleting('flightId');
-  await second.createRecord('incident', {
-    date: '2027-03-01',
-    type: 'other',
-    severity: 'low',
-    description: 'Bird strike',
-    flightIds: [flightId],
-  });
+  await second.createRecord('incident', buildIncident(flightId));
   await second.sync();
   expect(second.unsyncedEntries).toEqual([]);
 });

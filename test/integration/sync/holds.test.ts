@@ -6,7 +6,7 @@ import { discardHeldChange, retryHeldChange } from '../../../mobile/src/sync/res
 import { grantPlan } from '../../../server/src/features/billing/grantPlan';
 import { startTestServer } from '../../../server/test/support/testServer';
 import type { TestServer } from '../../../server/test/support/testServer';
-import { flyFlight, openPhonePair } from '../../support/syncScenarios';
+import { buildIncident, flyFlight, openPhonePair } from '../../support/syncScenarios';
 import { passRequest, syncInOrder } from '../../support/TestPhone';
 import type { RequestHandler } from '../../support/TestPhone';
 
@@ -70,6 +70,18 @@ test('a flight flown over the limit, whose draft was deleted, syncs in the new m
   await syncInOrder(second, first);
   expect(first.getRecord('flight', flightId)?.status).toBe('completed');
   expect(first.store.listRecords('checklistRun')).toHaveLength(3);
+});
+
+test('an incident that waited for a held flight syncs when the flight is discarded', async () => {
+  const { first, droneId } = await openPhonePair(server);
+  await first.updateRecord('drone', droneId, { status: 'retired' });
+  const flightId = await first.createRecord('flight', buildFlightFields({ droneId }));
+  await first.createRecord('incident', buildIncident(flightId));
+  await first.sync();
+  await discardHeldChange(first.store, flightId);
+  await first.sync();
+  expect(first.unsyncedEntries).toEqual([]);
+  expect(first.store.listRecords('incident')).toHaveLength(1);
 });
 
 test('a drone created over the limit and deleted offline is not held', async () => {

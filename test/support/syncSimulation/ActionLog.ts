@@ -1,3 +1,4 @@
+import type { LostEdit } from '../../../mobile/src/store/entry';
 import type { TestPhone } from '../TestPhone';
 
 /** An edit writes a `token` that occurs nowhere else, so it can be traced by text search. */
@@ -37,4 +38,9 @@ export class ActionLog {
 
 export function findTokens(value: unknown): string[] {
   return JSON.stringify(value ?? null).match(/<\d+>/g) ?? [];
+}
+
+export function findLostTokens(lostEdit: LostEdit | null): string[] {
+  const keptTokens = findTokens(lostEdit?.base);
+  return findTokens(lostEdit?.fields).filter(token => !keptTokens.includes(token));
 }

@@ -9,7 +9,7 @@ import { users } from '../../../server/src/db/schema/users';
 import type { TestAccount, TestServer } from '../../../server/test/support/testServer';
 import { passRequest, TestPhone } from '../TestPhone';
 import type { RequestHandler } from '../TestPhone';
-import { ActionLog, findTokens } from './ActionLog';
+import { ActionLog, findLostTokens } from './ActionLog';
 import { discardIssue, SETUP_ACTIONS, WEIGHTED_ACTIONS } from './actions';
 import { FREE_FLIGHT_ALLOWANCE } from './oracle';
 import type { SimulationResult } from './oracle';
@@ -117,10 +117,8 @@ export class Simulation {
   }
 
   private logLostEdits(phone: TestPhone) {
-    const lostFields = phone.unsyncedEntries.map(entry => entry.lostEdit?.fields);
-    const lostBases = findTokens(phone.unsyncedEntries.map(entry => entry.lostEdit?.base));
-    for (const token of findTokens(lostFields))
-      if (!lostBases.includes(token)) this.log.lostTokens.add(token);
+    for (const token of phone.unsyncedEntries.flatMap(entry => findLostTokens(entry.lostEdit)))
+      this.log.lostTokens.add(token);
   }
 
   private async syncPhone(phone: TestPhone, handleRequest = passRequest): Promise<void> {

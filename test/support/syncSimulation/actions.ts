@@ -8,6 +8,7 @@ import {
 import {
   discardHeldChange,
   discardLostEdit,
+  isRetiredOnDiscard,
   reapplyLostEdit,
   restoreDeletedRecord,
 } from '../../../mobile/src/sync/resolutions';
@@ -20,7 +21,7 @@ import {
   TAKE_OFF,
 } from '../syncScenarios';
 import type { TestPhone } from '../TestPhone';
-import { findTokens } from './ActionLog';
+import { findLostTokens, findTokens } from './ActionLog';
 import type { ActionLog } from './ActionLog';
 import type { Random } from './random';
 
@@ -164,8 +165,7 @@ export function discardIssue({ phone, log }: ActionScope, { kind, entry, depende
   const discardedQueues = [kind === 'held' && entry.queue, children.map(child => child.queue)];
   for (const token of findTokens(discardedQueues)) log.discardedTokens.add(token);
   // The dialog offers to keep a drone that has flights as a retired one.
-  if (entry.entity === 'drone' && dependents.length > 0)
-    log.logEvent('restored', phone, [entry.id]);
+  if (isRetiredOnDiscard(phone.store, entry)) log.logEvent('restored', phone, [entry.id]);
   return (kind === 'held' ? discardHeldChange : discardLostEdit)(phone.store, entry.id);
 }
 
@@ -175,7 +175,11 @@ const resolveIssue: Action = async scope => {
   if (!issue || issue.kind === 'held') return;
   const { id, lostEdit } = issue.entry;
   if (random.drawInteger(3) === 0) return discardIssue(scope, issue);
-  if (issue.kind === 'conflict') return reapplyLostEdit(phone.store, id);
+  if (issue.kind === 'conflict') {
+    const lostTokens = findLostTokens(lostEdit);
+    log.edits.push(...log.edits.filter(edit => lostTokens.includes(edit.token)));
+    return reapplyLostEdit(phone.store, id);
+  }
   const familyIds = [
     id,
     String(lostEdit?.deletedCopy?.droneId),

@@ -9,7 +9,7 @@ export const sync = {
     waiting_other: '{{count}} changes waiting',
   },
   status: {
-    synced: 'Everything is synced',
+    synced: 'Your records are synced',
     syncing: 'Syncing…',
     attention: 'Some changes need you',
     offline: 'Offline',

@@ -11,7 +11,7 @@ export const sync: typeof english = {
     waiting_other: '{{count}} cambios pendientes',
   },
   status: {
-    synced: 'Todo está sincronizado',
+    synced: 'Tus registros están al día',
     syncing: 'Sincronizando…',
     attention: 'Hay cambios por revisar',
     offline: 'Sin conexión',
