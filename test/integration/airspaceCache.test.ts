@@ -1,6 +1,7 @@
 import { getAreaBbox, MS_PER_DAY, MS_PER_HOUR } from '@vencejo/core';
 import type { LonLat } from '@vencejo/core';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { buildFlightFields } from '../../core/test/support/records';
 import { buildCircle } from '../../core/test/support/zones';
 import { startProviderStandIns } from '../../dev/providers';
 import type { ProviderStandIns } from '../../dev/providers';
@@ -10,6 +11,7 @@ import {
   buildSampleNotams,
   SAMPLE_SITES,
 } from '../../dev/providers/enaire';
+import { prefetchFlights } from '../../mobile/src/features/airspace/cache/flightPrefetch';
 import { listTileFeatures } from '../../mobile/src/features/airspace/cache/tileContent';
 import { listAreaTiles, listViewportTiles } from '../../mobile/src/features/airspace/cache/tiles';
 import { startTestServer } from '../../server/test/support/testServer';
@@ -208,5 +210,30 @@ describe("a planned flight's cells", () => {
     expect((await offline.checkArea(PROHIBITED_AREA)).verdict).toBe('prohibited');
     expect((await offline.checkArea(RESTRICTED_AREA)).verdict).toBe('check_incomplete');
     expect(listPathsContaining(client.disk, SAMPLE_SITES.restricted.name)).toEqual([]);
+  });
+});
+
+describe('a flight that was saved without its ground and never opened', () => {
+  async function prefetchAndRestart() {
+    const { cache, disk } = openClient();
+    await prefetchFlights(
+      cache,
+      [buildFlightFields({ geometry: RESTRICTED_AREA })],
+      new AbortController().signal,
+    );
+    return openClient({ disk, isOffline: true });
+  }
+
+  test('has its zones offline', async () => {
+    const { checkArea } = await prefetchAndRestart();
+    expect((await checkArea(RESTRICTED_AREA)).verdict).toBe('permission_needed');
+  });
+
+  test('has its ground offline, for exactly its area', async () => {
+    const { sites } = (await prefetchAndRestart()).cache;
+    expect(await sites.readSite(RESTRICTED_AREA)).toMatchObject({
+      ground: { maxM: expect.any(Number) },
+    });
+    expect(await sites.readSite({ ...RESTRICTED_AREA, radiusM: 101 })).toBeUndefined();
   });
 });

@@ -15,7 +15,7 @@ import {
   getStoredAirspace,
 } from '../../mobile/src/features/airspace/airspaceResult';
 import type { AirspaceFindings } from '../../mobile/src/features/airspace/airspaceResult';
-import { listFlightTiles } from '../../mobile/src/features/airspace/cache/flightTiles';
+import { selectUpcomingFlights } from '../../mobile/src/features/airspace/cache/flightPrefetch';
 import { mergeLayerStates } from '../../mobile/src/features/airspace/cache/tileContent';
 import { listAreaTiles, listViewportTiles } from '../../mobile/src/features/airspace/cache/tiles';
 import { getContactUrl } from '../../mobile/src/features/airspace/contactUrl';
@@ -139,7 +139,8 @@ describe('tiles', () => {
   ])('a %s flight %i days from now keeps its cells: %s', (status, dayOffset, expected) => {
     const plannedStart = new Date(NOW_MS + dayOffset * MS_PER_DAY).toISOString();
     expect(
-      listFlightTiles([{ status, plannedStart, geometry: buildCircle() }], NOW_MS).length > 0,
+      selectUpcomingFlights([{ status, plannedStart, geometry: buildCircle(), site: null }], NOW_MS)
+        .length > 0,
     ).toBe(expected);
   });
 });

@@ -6,26 +6,12 @@ import { useIsOnline, useNow } from '../../hooks';
 import { useApi } from '../../session';
 import { getAccountPath, useRecords, useRecordStore } from '../../store';
 import { AirspaceCache } from './cache/AirspaceCache';
-import { listFlightTiles } from './cache/flightTiles';
-import type { FlightTile } from './cache/flightTiles';
+import { listFlightTiles, prefetchFlights, selectUpcomingFlights } from './cache/flightPrefetch';
 import { AirspaceCacheContext } from './hooks/useAirspaceCache';
 
 const PREFETCH_INTERVAL_MS = 15 * MS_PER_MINUTE;
 /** Keeps the work out of start-up, and merges the changes of one sync. */
 const PREFETCH_DEBOUNCE_MS = 1000;
-
-/** One request at a time, which leaves the connection to the screen in use. */
-async function prefetchTiles(
-  cache: AirspaceCache,
-  flightTiles: FlightTile[],
-  signal: AbortSignal,
-): Promise<void> {
-  for (const { tile, maxAgeMs } of flightTiles) {
-    if (signal.aborted) return;
-    // The next pass retries, and a check reports whatever is missing.
-    await cache.prefetchTile(tile, maxAgeMs, signal).catch(() => undefined);
-  }
-}
 
 /** Keeps on the phone, and up to date, the airspace of the pilot's upcoming flights. */
 function useFlightTilePrefetch(cache: AirspaceCache): void {
@@ -38,13 +24,13 @@ function useFlightTilePrefetch(cache: AirspaceCache): void {
     const ownFlights = flights.filter(
       flight => flight.pilotId === store.userId || store.isOwnRecord(flight.id),
     );
-    const flightTiles = listFlightTiles(ownFlights, nowMs);
-    cache.pinTiles(flightTiles.map(({ tile }) => tile));
+    const upcomingFlights = selectUpcomingFlights(ownFlights, nowMs);
+    cache.pinTiles(listFlightTiles(upcomingFlights, nowMs).map(({ tile }) => tile));
     if (!isOnline) return;
 
     const controller = new AbortController();
     const timer = setTimeout(
-      () => void prefetchTiles(cache, flightTiles, controller.signal),
+      () => void prefetchFlights(cache, upcomingFlights, controller.signal),
       PREFETCH_DEBOUNCE_MS,
     );
     return () => {

@@ -2,6 +2,7 @@ import { BYTES_PER_MB, doBboxesIntersect, getZoneRevisionKey } from '@vencejo/co
 import type { Bbox, FlightArea, ZoneFeature } from '@vencejo/core';
 import { fetchAirspace } from '../../../api/airspace';
 import type { ApiClient } from '../../../api/client';
+import { SiteCache } from './SiteCache';
 import { dedupeZones, listTileFeatures, prepareTile } from './tileContent';
 import type { TileContent } from './tileContent';
 import { listAreaTiles } from './tiles';
@@ -19,6 +20,7 @@ function toFileName(text: string): string {
 
 /** Downloads, revalidates and stores airspace tiles, holding each zone once on disk and in memory. */
 export class AirspaceCache {
+  readonly sites: SiteCache;
   private readonly storage: TileStorage;
   /** A file stays in memory for as long as some `TileContent` refers to it. */
   private readonly loadedFiles = new Map<string, WeakRef<ZoneFeature[]>>();
@@ -29,6 +31,7 @@ export class AirspaceCache {
     directory: string,
     maxSizeBytes = MAX_CACHE_SIZE_BYTES,
   ) {
+    this.sites = new SiteCache(api, files, `${directory}/sites.json`);
     this.storage = new TileStorage(files, directory, maxSizeBytes);
   }
 

@@ -1,5 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '@vencejo/core';
 import type { Flight, FlightArea } from '@vencejo/core';
+import type { AirspaceCache } from './AirspaceCache';
 import { listAreaTiles } from './tiles';
 import type { Tile } from './tiles';
 
@@ -9,12 +10,12 @@ const DISTANT_MAX_AGE_MS = MS_PER_DAY;
 /** A flight that has slipped by this much may still be flown. */
 const OVERDUE_GRACE_MS = 7 * MS_PER_DAY;
 
-export interface FlightTile {
+interface FlightTile {
   tile: Tile;
   maxAgeMs: number;
 }
 
-type ScheduledFlight = Pick<Flight, 'status' | 'plannedStart' | 'geometry'>;
+type ScheduledFlight = Pick<Flight, 'status' | 'plannedStart' | 'geometry' | 'site'>;
 
 /** Every edit of any flight lists the cells of all upcoming ones again. */
 const tilesByArea = new WeakMap<FlightArea, Tile[]>();
@@ -30,11 +31,18 @@ function needsAirspace({ status, plannedStart }: ScheduledFlight, nowMs: number)
   return status === 'in_progress' || Date.parse(plannedStart) > nowMs - OVERDUE_GRACE_MS;
 }
 
-/** The cells that flights still to be flown need, each once, the soonest flight's first. */
-export function listFlightTiles(flights: readonly ScheduledFlight[], nowMs: number): FlightTile[] {
-  const upcomingFlights = flights
+/** The flights still to be flown, soonest first. */
+export function selectUpcomingFlights(
+  flights: readonly ScheduledFlight[],
+  nowMs: number,
+): ScheduledFlight[] {
+  return flights
     .filter(flight => needsAirspace(flight, nowMs))
     .sort((first, second) => Date.parse(first.plannedStart) - Date.parse(second.plannedStart));
+}
+
+/** Each cell once, with the maximum age that its soonest flight allows. */
+export function listFlightTiles(upcomingFlights: ScheduledFlight[], nowMs: number): FlightTile[] {
   const tilesByKey = new Map<string, FlightTile>();
   for (const { plannedStart, geometry } of upcomingFlights) {
     const isImminent = Date.parse(plannedStart) < nowMs + IMMINENT_WINDOW_MS;
@@ -43,4 +51,23 @@ export function listFlightTiles(flights: readonly ScheduledFlight[], nowMs: numb
       if (!tilesByKey.has(tile.key)) tilesByKey.set(tile.key, { tile, maxAgeMs });
   }
   return [...tilesByKey.values()];
+}
+
+/**
+ * Sends one request at a time, which leaves the connection to the screen in use. Failures are
+ * ignored: the next pass retries, and a check reports whatever is missing.
+ */
+export async function prefetchFlights(
+  cache: AirspaceCache,
+  upcomingFlights: ScheduledFlight[],
+  signal: AbortSignal,
+): Promise<void> {
+  const areasWithoutGround = upcomingFlights.flatMap(({ site, geometry }) =>
+    site?.ground ? [] : geometry,
+  );
+  await cache.sites.prefetchSites(areasWithoutGround, signal).catch(() => undefined);
+  for (const { tile, maxAgeMs } of listFlightTiles(upcomingFlights, Date.now())) {
+    if (signal.aborted) return;
+    await cache.prefetchTile(tile, maxAgeMs, signal).catch(() => undefined);
+  }
 }
