@@ -1,12 +1,5 @@
 import { LAYER_IDS, listLayerGaps } from '@vencejo/core';
-import type {
-  HeightReference,
-  LayerId,
-  LayerStates,
-  Verdict,
-  ZoneHit,
-  ZoneType,
-} from '@vencejo/core';
+import type { LayerId, LayerStates, Verdict, ZoneHit, ZoneType } from '@vencejo/core';
 import type { Formatter } from '../../i18n/format';
 import { i18n } from '../../i18n/i18n';
 import { appendTimeZone } from '../../i18n/siteTime';
@@ -40,14 +33,28 @@ export function describeZoneAction({ type }: Pick<ZoneHit, 'type'>): string {
   return i18n.t(`airspace.actions.${type}`);
 }
 
+function describeUpperLimit(
+  { upperText, upperM, upperReference = 'ground' }: ZoneSummary,
+  formatter: Formatter,
+): string | null {
+  if (upperText) return upperText;
+  return upperM
+    ? i18n.t(`airspace.limits.${upperReference}`, { height: formatter.formatHeight(upperM) })
+    : null;
+}
+
+function describeLowerLimit(zone: ZoneSummary, formatter: Formatter): string | null {
+  const { lowerM, lowerReference = 'ground', upperM, upperReference, upperText } = zone;
+  if (lowerM === null) return null;
+  if (lowerM <= 0) return i18n.t('airspace.limits.surface');
+  const height = formatter.formatHeight(lowerM);
+  const sharesUpperReference = upperM && !upperText && upperReference === lowerReference;
+  return sharesUpperReference ? height : i18n.t(`airspace.limits.${lowerReference}`, { height });
+}
+
 export function describeZoneLimits(zone: ZoneSummary, formatter: Formatter): string {
-  const describeHeight = (heightM: number, reference: HeightReference = 'ground'): string =>
-    heightM <= 0
-      ? i18n.t('airspace.limits.surface')
-      : i18n.t(`airspace.limits.${reference}`, { height: formatter.formatHeight(heightM) });
-  const lower = zone.lowerM === null ? null : describeHeight(zone.lowerM, zone.lowerReference);
-  const upper =
-    zone.upperText ?? (zone.upperM ? describeHeight(zone.upperM, zone.upperReference) : null);
+  const lower = describeLowerLimit(zone, formatter);
+  const upper = describeUpperLimit(zone, formatter);
   if (lower && upper) return i18n.t('airspace.limits.range', { lower, upper });
   if (lower) return i18n.t('airspace.limits.from', { lower });
   return upper ? i18n.t('airspace.limits.upTo', { upper }) : i18n.t('airspace.limits.unstated');

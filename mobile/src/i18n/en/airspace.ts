@@ -127,7 +127,6 @@ export const airspace = {
   noZonesHere: 'No published zone was found at this point.',
   sideView: {
     label: 'Side view. Your flight reaches {{height}}. Zone floors: {{floors}}',
-    flight: 'Flight',
     ground: 'Ground',
     unknownFloor: 'Unknown',
   },

@@ -132,7 +132,6 @@ export const airspace: typeof english = {
   noZonesHere: 'No consta ninguna zona publicada en este punto.',
   sideView: {
     label: 'Vista lateral. Tu vuelo llega a {{height}}. Límites inferiores: {{floors}}',
-    flight: 'Vuelo',
     ground: 'Suelo',
     unknownFloor: 'Sin dato',
   },

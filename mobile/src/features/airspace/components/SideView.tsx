@@ -30,9 +30,7 @@ interface ZoneColumn {
 
 function describeFloor(floorHeightM: number | null, formatter: Formatter): string {
   if (floorHeightM === null) return i18n.t('airspace.sideView.unknownFloor');
-  return floorHeightM > 0
-    ? formatter.formatHeight(floorHeightM)
-    : i18n.t('airspace.sideView.ground');
+  return i18n.t('airspace.startsAt', { height: formatter.formatHeight(floorHeightM) });
 }
 
 function listColumns(hits: readonly ZoneHit[], formatter: Formatter): ZoneColumn[] {
@@ -137,7 +135,8 @@ export function SideView({ hits, maxHeightM }: SideViewProps): ReactNode {
       aria-label={t('airspace.sideView.label', { height, floors })}
       style={styles.frame}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg width="100%" height="100%" preserveAspectRatio="none" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <Rect y={flightY} width={WIDTH} height={GROUND_Y - flightY} fill={colors.accentTint} />
         <Rect y={GROUND_Y} width={WIDTH} height={HEIGHT - GROUND_Y} fill={colors.divider} />
         <Line x2={WIDTH} y1={GROUND_Y} y2={GROUND_Y} stroke={colors.controlOutline} />
         {columns.map((column, index) => (
@@ -155,12 +154,7 @@ export function SideView({ hits, maxHeightM }: SideViewProps): ReactNode {
           <Circle cx={FLIGHT_X} cy={flightY} r={4} fill={colors.accent} />
         </G>
         <Label x={FLIGHT_X} y={flightY - 10} text={height} color={colors.accent} />
-        <Label
-          x={FLIGHT_X}
-          y={GROUND_Y + 17}
-          text={t('airspace.sideView.flight')}
-          color={colors.accent}
-        />
+        <Label x={FLIGHT_X} y={GROUND_Y + 17} text={t('airspace.sideView.ground')} />
       </Svg>
     </View>
   );

@@ -72,7 +72,7 @@ function OfficialText({ message }: { message: string }): ReactNode {
       </Text>
       {/* Android ignores numberOfLines on selectable text. */}
       {isLong && !isExpanded ? (
-        <Text numberOfLines={PREVIEW_LINE_COUNT}>{message}</Text>
+        <Text numberOfLines={PREVIEW_LINE_COUNT}>{message.replace(/\s+/g, ' ')}</Text>
       ) : (
         <Text selectable>{message}</Text>
       )}
