@@ -6,6 +6,7 @@ export * from './checklists';
 export * from './fleet';
 export * from './flights';
 export * from './geometry';
+export * from './incidents';
 export * from './permits';
 export * from './places';
 export * from './plans';

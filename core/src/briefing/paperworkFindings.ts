@@ -1,6 +1,6 @@
 import { getCredentialExpiryState } from '../fleet';
 import { getFlightDate } from '../flights';
-import { getLastFilingDate, hasFlightChangedSinceFiling, isNoticeFiled } from '../permits/notice';
+import { checkNoticeFiling } from '../permits/notice';
 import type {
   Credential,
   CredentialType,
@@ -9,7 +9,6 @@ import type {
   Flight,
   PermitApplication,
 } from '../records';
-import { getLocalDate, MADRID_TIME_ZONE } from '../time';
 import { sortWorstFirst } from './levels';
 import { getFlightObligations, isExemptFromUrbanNotice } from './obligations';
 
@@ -77,22 +76,7 @@ function checkInsurance({ flight, drone }: PaperworkInput): Finding | null {
 function checkUrbanNotice({ flight, drone, permits, today }: PaperworkInput): Finding | null {
   if (flight.isUrban === false || isExemptFromUrbanNotice(drone, flight.category)) return null;
   if (flight.isUrban === null) return { code: 'urbanUnanswered', level: 'unknown' };
-
-  const date = getLastFilingDate(flight);
-  const filedPermits = permits.filter(isNoticeFiled);
-  const currentPermit = filedPermits.find(permit => !hasFlightChangedSinceFiling(flight, permit));
-  if (currentPermit) {
-    const wasFiledLate =
-      currentPermit.submittedAt !== null &&
-      getLocalDate(currentPermit.submittedAt, MADRID_TIME_ZONE) > date;
-    return wasFiledLate ? { code: 'noticeLate', level: 'high', date } : null;
-  }
-  if (filedPermits.length > 0) return { code: 'noticeOutdated', level: 'high', date };
-  if (permits.some(permit => permit.status === 'refused'))
-    return { code: 'noticeRefused', level: 'high' };
-  return today > date
-    ? { code: 'noticeLate', level: 'high', date }
-    : { code: 'noticeDue', level: 'caution', date };
+  return checkNoticeFiling(flight, permits, today);
 }
 
 /** The registration, certificates, insurance and notices missing on the flight's date. Worst first. */

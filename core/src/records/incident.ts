@@ -11,6 +11,10 @@ export const INCIDENT_TYPES = [
   'other',
 ] as const;
 export const INCIDENT_SEVERITIES = ['low', 'medium', 'high', 'critical'] as const;
+export type IncidentType = (typeof INCIDENT_TYPES)[number];
+export type IncidentSeverity = (typeof INCIDENT_SEVERITIES)[number];
+
+export const MAX_LINKED_FLIGHT_COUNT = 50;
 
 export const incidentSchema = z.object({
   /** Set by the server. */
@@ -19,6 +23,6 @@ export const incidentSchema = z.object({
   type: z.enum(INCIDENT_TYPES),
   severity: z.enum(INCIDENT_SEVERITIES),
   description: notesSchema.min(1),
-  flightIds: z.array(idSchema).max(50).default([]),
+  flightIds: z.array(idSchema).max(MAX_LINKED_FLIGHT_COUNT).default([]),
   attachments: attachmentsSchema,
 });

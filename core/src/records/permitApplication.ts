@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { flightAreaSchema } from './area';
 import { idSchema, instantSchema, labelSchema, makeOptional } from './fields';
 
-export const PERMIT_STATUSES = ['draft', 'ready', 'submitted', 'granted', 'refused'] as const;
+export const FILED_PERMIT_STATUSES = ['submitted', 'granted', 'refused'] as const;
+export const PERMIT_STATUSES = ['draft', 'ready', ...FILED_PERMIT_STATUSES] as const;
+export type PermitStatus = (typeof PERMIT_STATUSES)[number];
 
 /** The parts of a flight that the notice declares. */
 export const filedPlanSchema = z.object({
@@ -10,6 +12,7 @@ export const filedPlanSchema = z.object({
   durationMin: z.int(),
   maxHeightM: z.int(),
   geometry: flightAreaSchema,
+  droneId: makeOptional(idSchema),
 });
 
 export const permitApplicationSchema = z.object({
@@ -17,6 +20,6 @@ export const permitApplicationSchema = z.object({
   status: z.enum(PERMIT_STATUSES).default('draft'),
   reference: makeOptional(labelSchema),
   submittedAt: makeOptional(instantSchema),
-  /** The flight as it was when the notice was filed. */
+  /** The flight as it was when its details were copied into the official form. */
   filedPlan: makeOptional(filedPlanSchema),
 });

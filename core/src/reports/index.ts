@@ -1,1 +1,2 @@
-export {};
+export * from './flightTotals';
+export * from './selection';

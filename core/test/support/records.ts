@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { credentialSchema, droneSchema, flightSchema, MS_PER_DAY } from '../../src';
+import {
+  credentialSchema,
+  droneSchema,
+  flightSchema,
+  incidentSchema,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+} from '../../src';
 import type { EntityInput } from '../../src';
 
 export function buildDroneFields(overrides: Partial<EntityInput<'drone'>> = {}) {
@@ -36,4 +43,37 @@ export function buildCredentialFields(overrides: Partial<EntityInput<'credential
     issuedOn: '2024-03-01',
     ...overrides,
   });
+}
+
+/** A completed flight that took `flownMinutes`. */
+export function buildFlownFlightFields(
+  flownMinutes: number,
+  overrides: Partial<EntityInput<'flight'>> = {},
+) {
+  const start = overrides.plannedStart ?? '2026-01-15T10:00:00Z';
+  return buildFlightFields({
+    status: 'completed',
+    droneId: randomUUID(),
+    droneName: 'DJI Mini 4 Pro',
+    pilotName: 'Ana Ruiz',
+    plannedStart: start,
+    actualStart: start,
+    actualEnd: new Date(Date.parse(start) + flownMinutes * MS_PER_MINUTE).toISOString(),
+    ...overrides,
+  });
+}
+
+export function buildIncidentFields(overrides: Partial<EntityInput<'incident'>> = {}) {
+  return incidentSchema.parse({
+    date: '2026-01-15',
+    type: 'lost_link',
+    severity: 'low',
+    description: 'Link lost behind a ridge.',
+    ...overrides,
+  });
+}
+
+/** Turns a record's fields into a record. */
+export function addId<RecordFields extends object>(fields: RecordFields) {
+  return { ...fields, id: randomUUID() as string };
 }

@@ -1,1 +1,2 @@
+export * from './swiftPath';
 export * from './tokens';

@@ -2,8 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colors } from '../../theme';
-import { SWIFT_PATH } from './Logo';
+import { colors, SWIFT_PATH } from '../../theme';
 
 const RANGE_RING_RADII = [46, 86, 126];
 

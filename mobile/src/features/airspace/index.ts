@@ -8,5 +8,6 @@ export * from './components/ZoneSheet';
 export * from './descriptions';
 export { useAirspaceCache } from './hooks/useAirspaceCache';
 export * from './hooks/useAirspaceCheck';
+export { useSite } from './hooks/useSite';
 export * from './hooks/useZoneOutlines';
 export * from './verdictAppearance';

@@ -1,2 +1,3 @@
 export * from './components/DueMaintenanceSection';
 export * from './hooks/useDroneFlownMinutes';
+export * from './labels';

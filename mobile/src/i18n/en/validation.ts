@@ -16,6 +16,7 @@ export const validation = {
     'The checksum does not match. Check the number and its three secret characters.',
   openCategoryHeight: 'The Open category allows at most 120 m (394 ft).',
   droneRequired: 'Choose a drone.',
+  futureDate: 'This date cannot be in the future.',
   endBeforeStart: 'The end cannot be before the start.',
   expiryBeforeIssue: 'The expiry cannot be before the issue date.',
 };

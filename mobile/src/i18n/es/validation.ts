@@ -17,6 +17,7 @@ export const validation: typeof english = {
     'El dígito de control no coincide. Revisa el número y sus tres caracteres secretos.',
   openCategoryHeight: 'La categoría abierta permite 120 m (394 ft) como máximo.',
   droneRequired: 'Elige un dron.',
+  futureDate: 'Esta fecha no puede ser futura.',
   endBeforeStart: 'El final no puede ser anterior al inicio.',
   expiryBeforeIssue: 'La caducidad no puede ser anterior a la expedición.',
 };

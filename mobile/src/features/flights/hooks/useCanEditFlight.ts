@@ -1,8 +1,7 @@
 import type { Flight } from '@vencejo/core';
-import { useRecordStore } from '../../../store';
+import { canEditFlight, useRecordStore } from '../../../store';
 
-/** A flight is edited by its owner and its pilot. A team's admins only read the others. */
 export function useCanEditFlight(flight: Flight | undefined): boolean {
   const store = useRecordStore();
-  return flight !== undefined && (store.isOwnRecord(flight.id) || flight.pilotId === store.userId);
+  return flight !== undefined && canEditFlight(store, flight);
 }
