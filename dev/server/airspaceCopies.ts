@@ -39,7 +39,7 @@ function skipJobForImports(db: Database, job: Job): Job {
  * server's jobs, changed to leave imported files in place.
  */
 export async function prepareAirspaceCopies(
-  { context: { db }, jobs }: RunningServer,
+  { context: { db }, jobs }: Pick<RunningServer, 'context' | 'jobs'>,
   { isLive, discardsImports }: AirspaceOptions,
 ): Promise<Job[]> {
   const copies = await db.select().from(airspaceSources);

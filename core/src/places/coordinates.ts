@@ -1,7 +1,7 @@
 import type { LonLat } from '../records/area';
 
 export type CoordinatesResult =
-  /** `isSwapped`: the text had no hemispheres and lies near Spain only when read longitude first. */
+  /** `isSwapped`: the pair has no hemispheres and is near Spain only with longitude first. */
   | { status: 'valid'; position: LonLat; isSwapped: boolean }
   | { status: 'ambiguous' | 'outOfRange' };
 

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { buildCircleRing, buildUasZone } from '../../../dev/providers/enaire';
+import { buildCircleRing, buildUasZone, SAMPLE_ATTRIBUTION } from '../../../dev/providers/enaire';
 import { importAirspaceFiles } from '../../src/features/airspace/importFiles';
 import { startAirspaceHarness } from './support';
 
@@ -68,11 +68,18 @@ describe('importAirspaceFiles', () => {
       'remaining result pages',
     ],
     ['another source', buildDocument({ identifier: 'INF0224' }), 'does not hold source "aero"'],
+    ['an unreadable date', buildDocument({ updateDateTime: '01/02/2025' }), 'not ISO 8601'],
     ['only urban polygons', buildDocument({ identifier: 'NPDRID' }), 'urban polygons'],
   ])('refuses %s and keeps the stored copy', async (_name, contents, expectedMessage) => {
     await importContents(buildDocument({ name: 'old' }));
     await expect(importContents(contents)).rejects.toThrow(expectedMessage);
     expect((await getAirspace()).features).toMatchObject([{ properties: { name: 'old' } }]);
+  });
+
+  it('keeps the attribution of mirrored danger areas beside an import', async () => {
+    await server.runJob('airspace-danger');
+    await importContents(DOCUMENT);
+    expect((await getGeozonesState())?.attribution).toContain(SAMPLE_ATTRIBUTION);
   });
 
   it('stores a zone that is in two files once', async () => {

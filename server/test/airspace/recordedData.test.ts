@@ -16,7 +16,7 @@ interface OverlapCase {
 
 describe.skipIf(!HAS_SAMPLES)('recorded ENAIRE data', async () => {
   // Vitest also evaluates a skipped suite, but would not run the harness's clean-up.
-  if (!HAS_SAMPLES) return it('needs SAMPLES_DIR');
+  if (!HAS_SAMPLES) return it('needs SAMPLES_DIR', () => expect.unreachable());
   const { enaire, server, getAirspace, checkSite, refreshAllSources } =
     await startAirspaceHarness();
 

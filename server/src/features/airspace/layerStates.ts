@@ -20,6 +20,16 @@ const SOURCE_BY_LAYER: Record<LayerId, AirspaceSource> = {
   nature: 'nature',
 };
 
+function getAttribution(layer: LayerId, copies: StoredCopy[]): string | null {
+  const attributions = copies
+    .filter(
+      ({ source }) =>
+        source === SOURCE_BY_LAYER[layer] || (source === 'danger' && layer === 'geozones'),
+    )
+    .map(copy => copy.attribution);
+  return [...new Set(attributions)].join(' · ') || null;
+}
+
 /** An imported copy must cover all of `bbox`, or the remainder would look unrestricted. */
 export function getLayerState(
   layer: LayerId,
@@ -29,10 +39,9 @@ export function getLayerState(
 ): LayerState {
   const copy = copies.find(({ source }) => source === SOURCE_BY_LAYER[layer]);
   const isCovered = copy?.extents?.some(extent => doesBboxContain(extent, bbox)) ?? true;
-  if (!copy || !isCovered) {
-    return { status: 'unavailable', updatedAt: null, attribution: copy?.attribution ?? null };
-  }
+  const attribution = getAttribution(layer, copies);
+  if (!copy || !isCovered) return { status: 'unavailable', updatedAt: null, attribution };
   const updatedAt = copy.updatedAt.toISOString();
   const status = getLayerStatus(layer, updatedAt, now.getTime());
-  return { status, updatedAt, attribution: copy.attribution };
+  return { status, updatedAt, attribution };
 }

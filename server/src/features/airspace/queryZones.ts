@@ -17,7 +17,7 @@ export interface ZoneQuery {
 
 export interface ZoneSelection {
   layers: LayerStates;
-  /** Covers everything except `updatedAt`, so it survives a refresh that changed none of the zones. */
+  /** Covers everything except `updatedAt`, so it survives a refresh that changes nothing. */
   digest: string;
   byteCount: number;
   /** Comma-separated GeoJSON features. Empty unless `includesFeatures` is set. */

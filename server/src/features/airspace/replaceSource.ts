@@ -22,8 +22,7 @@ export interface AirspaceContext {
 export interface DatasetSummary {
   /** Null when no zone has a shape. */
   extent: Bbox | null;
-  /** The latest edit of any zone. */
-  editedAt: string | null;
+  updateDateTimes: Set<string>;
   rejections: string[];
 }
 
@@ -54,16 +53,16 @@ async function writeDataset(
   writer: ZoneWriter,
   results: AsyncIterable<FeatureResult>,
 ): Promise<DatasetSummary> {
-  const summary: DatasetSummary = { extent: null, editedAt: null, rejections: [] };
+  const summary: DatasetSummary = { extent: null, updateDateTimes: new Set(), rejections: [] };
   for await (const result of results) {
     if (result.status === 'rejected') {
       summary.rejections.push(result.reason);
       writer.retainZone(result.key);
     }
     if (result.status !== 'valid') continue;
-    const { geometry, bbox, editedAt } = result.zone;
+    const { geometry, bbox, updateDateTime } = result.zone;
     if (geometry) summary.extent = mergeBboxes(summary.extent ?? bbox, bbox);
-    if (editedAt && editedAt > (summary.editedAt ?? '')) summary.editedAt = editedAt;
+    if (updateDateTime) summary.updateDateTimes.add(updateDateTime);
     await writer.writeZone(result.zone);
     // The mirror shares its process with pilots' requests.
     await yieldToEventLoop();

@@ -40,7 +40,7 @@ async function compressSelection({
   return { digest, layers, gzippedBody: await promisify(gzip)(body, { level: GZIP_LEVEL }) };
 }
 
-/** Checks each cached response against the database, since another process may have refreshed it. */
+/** Checks each cached response against the database, which other processes also refresh. */
 function createResponseLoader(context: AppContext): ResponseLoader {
   const selectSummary = createZoneSelector(context, { includesFeatures: false });
   const selectFeatures = createZoneSelector(context, { includesFeatures: true });

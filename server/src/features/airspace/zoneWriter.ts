@@ -48,7 +48,7 @@ async function deleteZones(transaction: Transaction, ids: string[]): Promise<voi
   await transaction.delete(airspaceZones).where(sql`${airspaceZones.id} = any(${sql.param(ids)})`);
 }
 
-/** Replaces the zones of `source` in batches. Unchanged zones, the usual case, are not rewritten. */
+/** Replaces the zones of `source` in batches. Unchanged zones are not rewritten. */
 export async function createZoneWriter(
   transaction: Transaction,
   source: AirspaceSource,

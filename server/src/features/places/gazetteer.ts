@@ -22,7 +22,21 @@ const AIRFIELD_TRAITS: Record<Airfield['kind'], { population: number; qualifiers
   heliport: { population: 100, qualifiers: 'helipuerto heliport' },
 };
 
+/** By INE code, for the provinces whose official name is only in the regional language. */
+const CASTILIAN_PROVINCE_NAMES: Record<string, string> = {
+  '07': 'Islas Baleares',
+  '17': 'Gerona',
+  '20': 'Guipúzcoa',
+  '25': 'Lérida',
+  '32': 'Orense',
+  '48': 'Vizcaya',
+};
+
 const ICAO_CODE = /^[A-Z]{4}$/;
+
+function buildQualifiers(detail: string, municipalityCode: string): string {
+  return `${detail} ${CASTILIAN_PROVINCE_NAMES[municipalityCode.slice(0, 2)] ?? ''}`;
+}
 
 function buildAirfieldEntry({ kind, ident, name, position }: Airfield): GazetteerEntry {
   const detail = ICAO_CODE.test(ident) ? ident : null;
@@ -43,7 +57,7 @@ function buildMunicipalityEntry(
   return {
     place: { id: `municipality:${code}`, kind: 'town', name, detail: province, position },
     keys: listSearchKeys([name]),
-    qualifiers: province,
+    qualifiers: buildQualifiers(province, code),
     population: largestSettlement?.population ?? 0,
   };
 }
@@ -79,7 +93,7 @@ function buildTownEntries(settlements: Settlement[], boundaries: Boundaries): Ga
           position,
         },
         keys: isSeat ? [...new Set([...municipalityKeys, ...keys])] : keys,
-        qualifiers: detail,
+        qualifiers: buildQualifiers(detail, code),
         population,
       };
     });

@@ -1,10 +1,11 @@
-/** Lower-case words without accents or punctuation, separated by single spaces. */
+/** Lower-case words without accents or punctuation, with `Sta.` and `Sto.` spelt out. */
 export function toSearchKey(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\p{Mark}·]/gu, '')
     .toLowerCase()
     .replace(/[^\p{Letter}\p{Number}]+/gu, ' ')
+    .replace(/\bst([ao])\b/g, 'sant$1')
     .trim();
 }
 

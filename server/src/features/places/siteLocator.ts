@@ -17,7 +17,7 @@ interface BuiltUpCircle {
 /** The boundaries are generalised, so a beach or quay can lie this far outside its municipality. */
 const BOUNDARY_TOLERANCE_M = 2000;
 
-/** An estimate that gives about 300 m for 1,000 inhabitants, 2.4 km for 100,000 and 11 km for Madrid. */
+/** The radius is about 300 m for 1,000 inhabitants, 2.4 km for 100,000 and 11 km for Madrid. */
 function estimateBuiltUpCircle({ position, population }: Settlement): BuiltUpCircle {
   const radiusM = 15 * Math.max(population, 100) ** 0.44;
   const bbox = getAreaBbox({ type: 'Point', coordinates: position, radiusM });

@@ -28,10 +28,13 @@ export function readNumber(attributes: Attributes, field: string): number | null
 }
 
 /** Reads epoch milliseconds or ISO 8601, in UTC unless it names a zone, as an ISO instant. */
-export function readInstant(attributes: Attributes, field: string): string | null {
-  const text = readText(attributes, field);
+export function parseInstant(text: string): string | null {
   const instant = moment.utc(text, /^\d{12,}$/.test(text) ? 'x' : moment.ISO_8601, true);
   return instant.isValid() ? instant.toISOString() : null;
+}
+
+export function readInstant(attributes: Attributes, field: string): string | null {
+  return parseInstant(readText(attributes, field));
 }
 
 function flattenEd318Properties(properties: Attributes): Attributes {

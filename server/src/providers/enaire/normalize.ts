@@ -1,4 +1,4 @@
-import { readAttributes, readInstant, readText, toObject, truncateText } from './attributes';
+import { readAttributes, readText, toObject, truncateText } from './attributes';
 import { readShape } from './geometry';
 import { notamReader } from './notams';
 import { InvalidFeatureError, MalformedGeometryError } from './types';
@@ -97,7 +97,7 @@ function normalizeFeature(
       name: truncateText(fields.name || fields.identifier, MAX_NAME_LENGTH),
       message: truncateText(fields.message, MAX_MESSAGE_LENGTH),
     },
-    editedAt: readInstant(attributes, 'updateDateTime'),
+    updateDateTime: readText(attributes, 'updateDateTime'),
   };
   return { status: 'valid', zone };
 }

@@ -26,7 +26,8 @@ export interface NormalizedZone extends ZoneShape {
   /** The publisher's stable key. Empty when it gives none. */
   key: string;
   content: ZoneContent;
-  editedAt: string | null;
+  /** As published. Empty when absent. */
+  updateDateTime: string;
 }
 
 /** The elevation of the airfield with `icaoCode`, if it is known and lies near `bbox`. */
