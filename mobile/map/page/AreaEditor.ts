@@ -51,6 +51,8 @@ export class AreaEditor {
     const marker = L.marker(position, { icon, zIndexOffset, draggable: true, keyboard: false });
     return marker.on({
       click: () => pressMessage && postToApp(pressMessage),
+      // Holding a handle before dragging it is not a long press on the map.
+      contextmenu: L.DomEvent.stopPropagation,
       dragstart: () => this.startDrag(marker),
       drag: () => this.previewDrag(handle, marker.getLatLng()),
       dragend: () => this.finishDrag(handle, marker.getLatLng()),

@@ -8,7 +8,8 @@ import { createLengthLabel } from './labels';
 const AREA_STYLE = { className: 'area', weight: 2.5, fillOpacity: 0.16, interactive: false };
 const GUIDE_STYLE = { className: 'guide', weight: 1.5, dashArray: '2 4', interactive: false };
 /** Labels are wider than they are tall, so they need more clearance sideways. */
-const LABEL_CLEARANCE = L.point(36, 22);
+const LABEL_CLEARANCE = L.point(38, 22);
+const MIN_SIDE_LENGTH_FOR_LABEL = 56;
 
 function createCircleLayers(
   map: L.Map,
@@ -35,12 +36,14 @@ function isClockwise(vertices: LonLat[]): boolean {
 
 function createPolygonLayers(map: L.Map, vertices: LonLat[]): L.Layer[] {
   const outwardSign = isClockwise(vertices) ? 1 : -1;
-  const labels = listVisibleSides(map, vertices).map(({ start, end, midpoint }) => {
-    const { x, y } = map.project(end).subtract(map.project(start));
-    const outwardNormal = L.point(y, -x).multiplyBy(outwardSign / Math.hypot(x, y));
-    const position = offsetByPixels(map, midpoint, outwardNormal.scaleBy(LABEL_CLEARANCE));
-    return createLengthLabel(position, start.distanceTo(end));
-  });
+  const labels = listVisibleSides(map, vertices, MIN_SIDE_LENGTH_FOR_LABEL).map(
+    ({ start, end, midpoint }) => {
+      const { x, y } = map.project(end).subtract(map.project(start));
+      const outwardNormal = L.point(y, -x).multiplyBy(outwardSign / Math.hypot(x, y));
+      const position = offsetByPixels(map, midpoint, outwardNormal.scaleBy(LABEL_CLEARANCE));
+      return createLengthLabel(position, start.distanceTo(end));
+    },
+  );
   return [L.polygon(vertices.map(toLatLng), AREA_STYLE), ...labels];
 }
 

@@ -10,7 +10,7 @@ const MIN_VERTEX_SPACING = 16;
 /** Longer outlines get a handle only every `HANDLE_SIZE` pixels; zooming in reveals the rest. */
 const DENSE_VERTEX_COUNT = 50;
 const MAX_HANDLE_COUNT = 80;
-const MIN_SIDE_LENGTH = 1.75 * HANDLE_SIZE;
+const MIN_SIDE_LENGTH_FOR_MIDPOINT = 1.75 * HANDLE_SIZE;
 const RADIUS_HANDLE_MIN_ZOOM = 12;
 
 export interface Handle {
@@ -30,15 +30,15 @@ interface Side {
   midpoint: L.LatLng;
 }
 
-/** The sides in view that have room for a midpoint handle and a length label. */
-export function listVisibleSides(map: L.Map, vertices: LonLat[]): Side[] {
+/** The sides in view that are at least `minLength` pixels long. */
+export function listVisibleSides(map: L.Map, vertices: LonLat[], minLength: number): Side[] {
   const bounds = map.getBounds();
   const sideCount = vertices.length < 3 ? vertices.length - 1 : vertices.length;
   const sides = vertices.slice(0, sideCount).flatMap((vertex, index) => {
     const start = toLatLng(vertex);
     const end = toLatLng(vertices[(index + 1) % vertices.length] ?? vertex);
     const [startPoint, endPoint] = [map.project(start), map.project(end)];
-    if (startPoint.distanceTo(endPoint) < MIN_SIDE_LENGTH) return [];
+    if (startPoint.distanceTo(endPoint) < minLength) return [];
     const midpoint = map.unproject(startPoint.add(endPoint).divideBy(2));
     return bounds.contains(midpoint) ? [{ index, start, end, midpoint }] : [];
   });
@@ -46,20 +46,22 @@ export function listVisibleSides(map: L.Map, vertices: LonLat[]): Side[] {
 }
 
 function listMidpointHandles(map: L.Map, vertices: LonLat[]): Handle[] {
-  return listVisibleSides(map, vertices).map(({ index, midpoint }) => {
-    const getEdit = (position: L.LatLng): DrawingEdit => ({
-      kind: 'insertVertex',
-      index: index + 1,
-      position: toLonLat(position),
-    });
-    return {
-      className: 'midpoint',
-      position: midpoint,
-      zIndexOffset: -1000,
-      getEdit,
-      pressMessage: { type: 'drawingEdited', edit: getEdit(midpoint), isFinal: true },
-    };
-  });
+  return listVisibleSides(map, vertices, MIN_SIDE_LENGTH_FOR_MIDPOINT).map(
+    ({ index, midpoint }) => {
+      const getEdit = (position: L.LatLng): DrawingEdit => ({
+        kind: 'insertVertex',
+        index: index + 1,
+        position: toLonLat(position),
+      });
+      return {
+        className: 'midpoint',
+        position: midpoint,
+        zIndexOffset: -1000,
+        getEdit,
+        pressMessage: { type: 'drawingEdited', edit: getEdit(midpoint), isFinal: true },
+      };
+    },
+  );
 }
 
 function listVertexHandles(map: L.Map, vertices: LonLat[], selectedIndex: number | null): Handle[] {

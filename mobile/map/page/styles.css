@@ -127,7 +127,11 @@
 
 .scale-bar span {
   position: relative;
-  top: -4px;
+  top: -6px;
+  padding: 0 3px;
+  border-radius: 4px;
+  background: var(--surface);
+  opacity: 0.85;
 }
 
 .relief {
