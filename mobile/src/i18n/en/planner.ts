@@ -67,8 +67,8 @@ export const planner = {
     zoomInToSee: 'Zoom in to see: {{layers}}',
     hiddenCount_one: '{{count}} layer hidden, but still checked',
     hiddenCount_other: '{{count}} layers hidden, but still checked',
-    stale: 'The zones on the map are stale.',
-    incomplete: 'Some zones here could not be loaded.',
+    stale: 'Some zones on the map are stale.',
+    incomplete: 'Zones may be missing from the map here.',
   },
   location: {
     action: 'My location',
@@ -97,6 +97,11 @@ export const planner = {
       'These coordinates are out of range. Latitude goes up to 90°, longitude up to 180°, and minutes and seconds up to 59.',
     swapped: 'The longitude seems to come first, so the two numbers were swapped.',
     addressesDown: 'Street addresses cannot be searched right now.',
+  },
+  resubmit: {
+    title: 'Ask for approval again?',
+    message: 'Your operator must approve the changed plan before you fly.',
+    confirm: 'Save and ask',
   },
   planAgain: { action: 'Plan again', title: 'Plan a flight again' },
   import: {

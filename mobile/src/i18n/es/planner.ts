@@ -69,8 +69,8 @@ export const planner: typeof english = {
     zoomInToSee: 'Acerca el mapa para ver: {{layers}}',
     hiddenCount_one: '{{count}} capa oculta, que también se comprueba',
     hiddenCount_other: '{{count}} capas ocultas, que también se comprueban',
-    stale: 'Las zonas del mapa están desactualizadas.',
-    incomplete: 'No se han podido cargar todas las zonas.',
+    stale: 'Hay zonas desactualizadas en el mapa.',
+    incomplete: 'Aquí pueden faltar zonas en el mapa.',
   },
   location: {
     action: 'Mi ubicación',
@@ -99,6 +99,11 @@ export const planner: typeof english = {
       'Estas coordenadas están fuera de rango. La latitud llega a 90°, la longitud a 180°, y los minutos y segundos a 59.',
     swapped: 'La longitud parece ir primero, así que se han intercambiado los dos números.',
     addressesDown: 'Ahora mismo no se pueden buscar direcciones.',
+  },
+  resubmit: {
+    title: '¿Pedir de nuevo la aprobación?',
+    message: 'Tu operador debe aprobar el plan modificado antes de que vueles.',
+    confirm: 'Guardar y pedir',
   },
   planAgain: { action: 'Repetir', title: 'Repetir un vuelo' },
   import: {

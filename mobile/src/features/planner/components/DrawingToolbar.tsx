@@ -28,7 +28,8 @@ function AreaSize({ editor, onEditRadius, onShowArea }: DrawingToolbarProps): Re
   const { t } = useTranslation();
   const formatter = useFormatter();
   const drawing = editor.preview ?? editor.drawing;
-  const areaText = editor.area ? formatter.formatArea(computeAreaM2(editor.area)) : '–';
+  const measurableArea = editor.error === 'selfIntersecting' ? null : editor.area;
+  const areaText = measurableArea ? formatter.formatArea(computeAreaM2(measurableArea)) : '–';
 
   if (drawing.shape === 'polygon') {
     const label = t('planner.cornerCount', { count: drawing.vertices.length });

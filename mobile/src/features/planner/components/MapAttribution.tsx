@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { colors, radii, spacing } from '../../../theme';
 import { MAX_CONTROL_FONT_SCALE } from './floatingStyles';
 
-export function MapAttribution({ layers = {} }: { layers?: LayerStates }): ReactNode {
+export function MapAttribution({ layers }: { layers: LayerStates }): ReactNode {
   const { t } = useTranslation();
   const zoneCredits = new Set(Object.values(layers).flatMap(layer => layer.attribution ?? []));
   return (
@@ -22,5 +22,15 @@ export function MapAttribution({ layers = {} }: { layers?: LayerStates }): React
 }
 
 const styles = StyleSheet.create({
-  attribution: { fontSize: 10, lineHeight: 12, paddingVertical: spacing.xs, pointerEvents: 'none' },
+  attribution: {
+    fontSize: 10,
+    lineHeight: 12,
+    alignSelf: 'flex-start',
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surface,
+    opacity: 0.85,
+    pointerEvents: 'none',
+  },
 });

@@ -14,6 +14,7 @@ import { floatingStyles, MAX_CONTROL_FONT_SCALE } from './floatingStyles';
 
 interface MapTopBarProps {
   placeName: string | undefined;
+  showsShortcuts: boolean;
   onBack(): void;
   onSearch(): void;
   onOpenLayers(): void;
@@ -46,6 +47,7 @@ function Shortcut({
 
 export function MapTopBar({
   placeName,
+  showsShortcuts,
   onBack,
   onSearch,
   onOpenLayers,
@@ -56,7 +58,7 @@ export function MapTopBar({
   const { t } = useTranslation();
   return (
     <>
-      <Row style={floatingStyles.passThrough}>
+      <Row style={[floatingStyles.passThrough, !showsShortcuts && styles.lastRow]}>
         <IconButton floating icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
         <Touchable
           aria-label={t('planner.search.title')}
@@ -82,23 +84,25 @@ export function MapTopBar({
           onPress={onOpenLayers}
         />
       </Row>
-      <Row wrap style={[floatingStyles.passThrough, styles.shortcuts]}>
-        <Shortcut
-          icon={ExternalLink}
-          label={t('planner.notamPortal')}
-          onPress={onOpenNotamPortal}
-        />
-        <Shortcut icon={FileUp} label={t('planner.import.action')} onPress={onImport} />
-        {onPlanAgain && (
-          <Shortcut icon={Repeat} label={t('planner.planAgain.action')} onPress={onPlanAgain} />
-        )}
-      </Row>
+      {showsShortcuts && (
+        <Row wrap style={floatingStyles.passThrough}>
+          <Shortcut
+            icon={ExternalLink}
+            label={t('planner.notamPortal')}
+            onPress={onOpenNotamPortal}
+          />
+          <Shortcut icon={FileUp} label={t('planner.import.action')} onPress={onImport} />
+          {onPlanAgain && (
+            <Shortcut icon={Repeat} label={t('planner.planAgain.action')} onPress={onPlanAgain} />
+          )}
+        </Row>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   search: { flex: 1, borderRadius: radii.pill, paddingHorizontal: spacing.lg },
-  shortcuts: { rowGap: 0 },
+  lastRow: { marginBottom: spacing.sm },
   shortcut: { borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: spacing.sm },
 });

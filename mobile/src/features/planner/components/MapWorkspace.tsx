@@ -1,4 +1,3 @@
-import type { LayerStates } from '@vencejo/core';
 import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,21 +8,19 @@ import type { AreaEditor } from '../hooks/useAreaEditor';
 import type { DeviceLocation } from '../hooks/useDeviceLocation';
 import type { PlannerMap } from '../hooks/usePlannerMap';
 import type { PlanSite } from '../hooks/usePlanSite';
-import { DrawingNotice } from './DrawingNotice';
 import { DrawingToolbar } from './DrawingToolbar';
 import { floatingStyles } from './floatingStyles';
-import { LayerNotice } from './LayerNotice';
 import { MapAttribution } from './MapAttribution';
 import { MapButtons } from './MapButtons';
 import { MapCanvas } from './MapCanvas';
 import type { MapCanvasHandle } from './MapCanvas';
+import { MapNotices } from './MapNotices';
 
 interface MapWorkspaceProps {
   editor: AreaEditor;
   map: PlannerMap;
   site: PlanSite;
   location: DeviceLocation;
-  layerStates: LayerStates | undefined;
   topBar: ReactNode;
   /** The height of the collapsed sheet over the bottom of the map. */
   sheetHeight: number;
@@ -36,7 +33,6 @@ export function MapWorkspace({
   map,
   site,
   location,
-  layerStates,
   topBar,
   sheetHeight,
   onEditRadius,
@@ -72,13 +68,7 @@ export function MapWorkspace({
           {topBar}
         </Stack>
         <Stack fill gap="xs" style={floatingStyles.passThrough}>
-          <DrawingNotice
-            editor={editor}
-            location={location}
-            viewport={map.viewport}
-            onShowArea={site.showArea}
-          />
-          <LayerNotice map={map} />
+          <MapNotices editor={editor} location={location} map={map} onShowArea={site.showArea} />
           <Stack style={[floatingStyles.passThrough, styles.buttons]}>
             <MapButtons
               onChangeZoom={delta => canvasRef.current?.changeZoom(delta)}
@@ -96,7 +86,7 @@ export function MapWorkspace({
           style={floatingStyles.passThrough}
         >
           <DrawingToolbar editor={editor} onEditRadius={onEditRadius} onShowArea={site.showArea} />
-          <MapAttribution layers={layerStates} />
+          <MapAttribution layers={map.outlines.layers} />
         </Stack>
       </Stack>
     </>

@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
   setting: { borderWidth: 1, borderColor: colors.borderStrong, borderRadius: radii.control },

@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grabber: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
-  summary: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  details: { padding: spacing.md },
+  summary: { paddingBottom: spacing.sm, gap: spacing.sm, paddingHorizontal: spacing.md },
+  details: { padding: spacing.md, paddingTop: spacing.xs },
 });

@@ -1,15 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { computeAreaM2, getSiteTimeZone } from '@vencejo/core';
 import type { Flight, FlightArea, ImportedArea } from '@vencejo/core';
+import { Fragment } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Divider, ListRow, Sheet } from '../../../components/ui';
+import { DividedList, Divider, ListRow, Sheet } from '../../../components/ui';
 import { i18n, useFormatter } from '../../../i18n';
 import type { Formatter } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { describeAreaError } from '../model/describeAreaError';
 import { AreaThumbnail } from './AreaThumbnail';
+
+/** A longer list is virtualised, which needs a full-height sheet. */
+const MAX_SHORT_LIST_LENGTH = 8;
 
 interface AreaListProps<Item> {
   items: readonly Item[];
@@ -23,6 +27,17 @@ interface ListSheetProps<Item> extends Omit<AreaListProps<Item>, 'onSelect'> {
 }
 
 function ListSheet<Item>({ title, items, renderRow, onClose }: ListSheetProps<Item>): ReactNode {
+  if (items.length <= MAX_SHORT_LIST_LENGTH) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <DividedList>
+          {items.map((item, index) => (
+            <Fragment key={index}>{renderRow(item, index)}</Fragment>
+          ))}
+        </DividedList>
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={title} scrollable={false} onClose={onClose}>
       <FlashList

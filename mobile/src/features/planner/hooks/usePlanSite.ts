@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { Camera } from '../../../../map/shared/messages';
 import type { LocationResult } from '../../../device';
 import { createAreaCamera, createPointCamera, FALLBACK_CAMERA } from '../model/camera';
+import { isDrawingBlank } from '../model/drawingArea';
 import type { AreaEditor } from './useAreaEditor';
 import type { DeviceLocation } from './useDeviceLocation';
 
@@ -22,7 +23,7 @@ export interface PlanSite {
 
 /** Where the planner looks. A new plan starts at the device, or calls `onLocationMissing`. */
 export function usePlanSite(
-  { area, undoStack, dispatch }: AreaEditor,
+  { area, drawing, dispatch }: AreaEditor,
   location: DeviceLocation,
   onLocationMissing: () => void,
 ): PlanSite {
@@ -30,7 +31,7 @@ export function usePlanSite(
   const [place, setPlace] = useState<{ name?: string; bbox: Bbox }>();
 
   const handleFirstFix = useEffectEvent((result: LocationResult) => {
-    const hasPilotStarted = undoStack.length > 0;
+    const hasPilotStarted = place !== undefined || !isDrawingBlank(drawing);
     if (hasPilotStarted) return;
     if (result.status !== 'located') return onLocationMissing();
     dispatch({ type: 'setInitialCenter', position: result.coordinates });

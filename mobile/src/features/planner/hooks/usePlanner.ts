@@ -1,6 +1,7 @@
 import type { Flight } from '@vencejo/core';
 import { useMemo, useState } from 'react';
 import { useRecords, useRecordStore } from '../../../store';
+import type { DraftPlan } from '../../../store/useCreateDraftFlight';
 import { useAirspaceCheck } from '../../airspace';
 import type { AirspaceResult } from '../../airspace';
 import { useAreaEditor } from './useAreaEditor';
@@ -15,11 +16,16 @@ import { usePlanSite } from './usePlanSite';
 import type { PlanSite } from './usePlanSite';
 import { useSavePlan } from './useSavePlan';
 
-interface PlannerOptions {
+export interface PlannerOptions {
   /** The flight being edited. */
   flight?: Flight;
   initialTemplate?: Flight;
-  onLocationMissing(): void;
+  /** Resolves to the flight's id, or to null if the pilot cancelled. */
+  storePlan(
+    plan: DraftPlan,
+    origin: { placeName?: string; template?: Flight },
+  ): Promise<string | null>;
+  onSaved(flightId: string): void;
 }
 
 export interface Planner {
@@ -49,11 +55,10 @@ function useOwnFlights(): Flight[] {
   );
 }
 
-export function usePlanner({
-  flight,
-  initialTemplate,
-  onLocationMissing,
-}: PlannerOptions): Planner {
+export function usePlanner(
+  { flight, initialTemplate, storePlan, onSaved }: PlannerOptions,
+  onLocationMissing: () => void,
+): Planner {
   const [template, setTemplate] = useState(initialTemplate);
   const ownFlights = useOwnFlights();
   const sourceFlight = flight ?? template;
@@ -69,13 +74,17 @@ export function usePlanner({
     area && { area, maxHeightM, start: plannedStart, durationMin, stored: sourceFlight },
   );
   const saving = useSavePlan({
-    checkedPlan:
-      area && airspace && !airspace.isLoading
-        ? { geometry: area, maxHeightM, plannedStart, durationMin, ...airspace.flightFields }
-        : null,
-    flight,
-    template,
-    placeName: site.placeName,
+    plan: area &&
+      airspace && {
+        geometry: area,
+        maxHeightM,
+        plannedStart,
+        durationMin,
+        ...airspace.flightFields,
+      },
+    isChecking: airspace?.isLoading ?? false,
+    storePlan: plan => storePlan(plan, { placeName: site.placeName, template }),
+    onSaved,
     hasUnsavedChanges: editor.undoStack.length > 0 || settings.isEdited,
   });
 

@@ -33,6 +33,9 @@ export function usePlannerMap({ tool, selectedIndex, dispatch }: AreaEditor): Pl
 
   function handleMessage(message: PageMessage): void {
     switch (message.type) {
+      case 'ready':
+        // A page that reloads during a drag never sends the final edit.
+        return dispatch({ type: 'clearPreview' });
       case 'viewportChanged':
         return setViewport(message.viewport);
       case 'mapPressed':

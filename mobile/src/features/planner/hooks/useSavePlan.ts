@@ -1,61 +1,45 @@
-import type { Flight } from '@vencejo/core';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { showErrorToast } from '../../../feedback';
-import { useDiscardGuard, useRootNavigation } from '../../../hooks';
-import { useRecordStore } from '../../../store';
-import { useCreateDraftFlight } from '../../../store/useCreateDraftFlight';
+import { useState } from 'react';
+import { useDiscardGuard, useSettledValue } from '../../../hooks';
 import type { DraftPlan } from '../../../store/useCreateDraftFlight';
 
 interface SaveOptions {
-  /** The plan with its own airspace hits. Null while its check is running. */
-  checkedPlan: DraftPlan | null;
-  /** The flight being edited. Without it, saving creates a draft. */
-  flight?: Flight;
-  template?: Flight;
-  placeName?: string;
+  /** The plan with its airspace hits. Null while there is no valid area. */
+  plan: DraftPlan | null;
+  /** While true, the hits in `plan` may be incomplete. */
+  isChecking: boolean;
   hasUnsavedChanges: boolean;
+  /** Resolves to the flight's id, or to null if the pilot cancelled. */
+  storePlan(plan: DraftPlan): Promise<string | null>;
+  onSaved(flightId: string): void;
 }
 
-/** `savePlan` waits for a running check, stores the plan and leaves the planner. */
+/** `savePlan` waits for a running check, so that the stored hits belong to the stored plan. */
 export function useSavePlan({
-  checkedPlan,
-  flight,
-  template,
-  placeName,
+  plan,
+  isChecking,
   hasUnsavedChanges,
+  storePlan,
+  onSaved,
 }: SaveOptions): {
   isSaving: boolean;
-  savePlan(): void;
+  savePlan(): Promise<void>;
 } {
-  const navigation = useRootNavigation();
-  const store = useRecordStore();
-  const createDraftFlight = useCreateDraftFlight();
   const { releaseGuard } = useDiscardGuard(hasUnsavedChanges);
-  const [phase, setPhase] = useState<'idle' | 'awaitingCheck' | 'storing'>('idle');
+  const waitForCheckedPlan = useSettledValue(plan, !isChecking);
+  const [isSaving, setIsSaving] = useState(false);
 
-  const storePlan = useEffectEvent(async (plan: DraftPlan) => {
-    if (flight) {
-      await store.updateRecord('flight', flight.id, plan);
+  async function savePlan(): Promise<void> {
+    setIsSaving(true);
+    try {
+      const checkedPlan = await waitForCheckedPlan();
+      const flightId = checkedPlan && (await storePlan(checkedPlan));
+      if (!flightId) return;
       releaseGuard();
-      navigation.goBack();
-    } else {
-      const flightId = await createDraftFlight(plan, { placeName, template });
-      releaseGuard();
-      navigation.replace('FlightDetails', { flightId });
+      onSaved(flightId);
+    } finally {
+      setIsSaving(false);
     }
-  });
+  }
 
-  useEffect(() => {
-    if (phase !== 'awaitingCheck' || !checkedPlan) return;
-    setPhase('storing');
-    storePlan(checkedPlan).catch((error: unknown) => {
-      setPhase('idle');
-      showErrorToast(error);
-    });
-  }, [phase, checkedPlan]);
-
-  return {
-    isSaving: phase !== 'idle',
-    savePlan: () => setPhase(current => (current === 'idle' ? 'awaitingCheck' : current)),
-  };
+  return { isSaving, savePlan };
 }

@@ -1,6 +1,7 @@
 import { getAreaBbox } from '@vencejo/core';
 import type { FlightArea, LonLat } from '@vencejo/core';
 import type { Camera } from '../../../../map/shared/messages';
+import { DEFAULT_RADIUS_M } from './drawingArea';
 
 export const MADRID: LonLat = [-3.7038, 40.4168];
 
@@ -14,7 +15,8 @@ export function createPointCamera([longitude, latitude]: LonLat, zoom = SITE_ZOO
 }
 
 export function createAreaCamera(area: FlightArea): Camera {
-  return { bbox: getAreaBbox(area), maxZoom: area.type === 'Point' ? SITE_ZOOM : MAX_AREA_ZOOM };
+  const isLegibleAtSiteZoom = area.type === 'Point' && area.radiusM >= DEFAULT_RADIUS_M;
+  return { bbox: getAreaBbox(area), maxZoom: isLegibleAtSiteZoom ? SITE_ZOOM : MAX_AREA_ZOOM };
 }
 
 export const FALLBACK_CAMERA = createPointCamera(MADRID, CITY_ZOOM);

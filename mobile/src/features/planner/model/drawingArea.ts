@@ -15,6 +15,10 @@ export function createCircle(center: LonLat | null): Drawing {
   return { shape: 'circle', center, radiusM: DEFAULT_RADIUS_M };
 }
 
+export function isDrawingBlank(drawing: Drawing): boolean {
+  return drawing.shape === 'circle' ? drawing.center === null : drawing.vertices.length === 0;
+}
+
 export function toDrawing(area: FlightArea): Drawing {
   return area.type === 'Point'
     ? { shape: 'circle', center: area.coordinates, radiusM: area.radiusM }

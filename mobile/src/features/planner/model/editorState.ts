@@ -25,7 +25,7 @@ export type EditorAction =
   | { type: 'edit' | 'previewEdit'; edit: DrawingEdit }
   | { type: 'pressVertex'; index: number }
   | { type: 'loadArea'; area: FlightArea }
-  | { type: 'clearPolygon' | 'clearSelection' | 'undo' };
+  | { type: 'clearPolygon' | 'clearSelection' | 'clearPreview' | 'undo' };
 
 const EMPTY_POLYGON: Drawing = { shape: 'polygon', vertices: [] };
 
@@ -86,10 +86,9 @@ function undoChange(state: EditorState): EditorState {
   };
 }
 
-/** A location fix that arrives after the pilot has started drawing changes nothing. */
-function setInitialCenter(state: EditorState, position: LonLat): EditorState {
-  const isBlank = state.undoStack.length === 0 && toFlightArea(state.drawing) === null;
-  return isBlank ? { ...state, drawing: createCircle(position) } : state;
+/** The default position is not an edit: it cannot be undone and needs no discard prompt. */
+function setInitialCenter(state: EditorState, center: LonLat): EditorState {
+  return { ...state, drawing: applyEdit(state.drawing, { kind: 'moveCircle', center }) };
 }
 
 export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
@@ -112,6 +111,8 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
       return commitDrawing(state, EMPTY_POLYGON, 'polygon');
     case 'clearSelection':
       return { ...state, selectedIndex: null };
+    case 'clearPreview':
+      return { ...state, preview: null };
     case 'undo':
       return undoChange(state);
   }

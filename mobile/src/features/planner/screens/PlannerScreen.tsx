@@ -6,9 +6,12 @@ import { MissingRecordScreen } from '../../../components/common';
 import { useOpenUrl, useRootNavigation } from '../../../hooks';
 import type { ScreenProps } from '../../../navigation/types';
 import { useRecord } from '../../../store';
+import { useCreateDraftFlight } from '../../../store/useCreateDraftFlight';
 import type { OpenSheet } from '../components/PlannerSheet';
 import { useAreaFilePicker } from '../hooks/useAreaFilePicker';
 import { usePlanner } from '../hooks/usePlanner';
+import type { PlannerOptions } from '../hooks/usePlanner';
+import { useUpdateFlightPlan } from '../hooks/useUpdateFlightPlan';
 import { PlannerScreenView } from './PlannerScreen.view';
 
 /** ENAIRE's ICARO XXI. */
@@ -19,15 +22,12 @@ function isUnalteredOutline({ area, error, hasFilledHoles }: ImportedArea): bool
   return area.type === 'Polygon' && error === null && !hasFilledHoles;
 }
 
-function LoadedPlanner(flights: { flight?: Flight; initialTemplate?: Flight }): ReactNode {
+function PlanEditor(options: PlannerOptions): ReactNode {
   const navigation = useRootNavigation();
   const openUrl = useOpenUrl();
   const pickAreaFile = useAreaFilePicker();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const planner = usePlanner({
-    ...flights,
-    onLocationMissing: () => setSheet(current => current ?? { name: 'search' }),
-  });
+  const planner = usePlanner(options, () => setSheet(current => current ?? { name: 'search' }));
 
   async function importArea(): Promise<void> {
     const areas = await pickAreaFile();
@@ -50,11 +50,30 @@ function LoadedPlanner(flights: { flight?: Flight; initialTemplate?: Flight }): 
   );
 }
 
+function NewFlightPlanner({ template }: { template?: Flight }): ReactNode {
+  const navigation = useRootNavigation();
+  const createDraftFlight = useCreateDraftFlight();
+  return (
+    <PlanEditor
+      initialTemplate={template}
+      storePlan={createDraftFlight}
+      onSaved={flightId => navigation.replace('FlightDetails', { flightId })}
+    />
+  );
+}
+
+function ExistingFlightPlanner({ flight }: { flight: Flight }): ReactNode {
+  const navigation = useRootNavigation();
+  const updateFlightPlan = useUpdateFlightPlan(flight);
+  return <PlanEditor flight={flight} storePlan={updateFlightPlan} onSaved={navigation.goBack} />;
+}
+
 export function PlannerScreen({ route }: ScreenProps<'Planner'>): ReactNode {
   const { t } = useTranslation();
   const { flightId, templateFlightId } = route.params ?? {};
   const flight = useRecord('flight', flightId);
   const template = useRecord('flight', templateFlightId);
-  if (flightId && !flight) return <MissingRecordScreen title={t('planner.title')} />;
-  return <LoadedPlanner flight={flight} initialTemplate={template} />;
+  if (!flightId) return <NewFlightPlanner template={template} />;
+  if (!flight) return <MissingRecordScreen title={t('planner.title')} />;
+  return <ExistingFlightPlanner flight={flight} />;
 }

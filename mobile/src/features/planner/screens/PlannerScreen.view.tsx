@@ -37,6 +37,8 @@ export function PlannerScreenView({
     <MapTopBar
       {...topBarActions}
       placeName={site.placeName}
+      // Drawing a polygon needs the room.
+      showsShortcuts={editor.tool !== 'polygon'}
       onSearch={() => onSheetChange({ name: 'search' })}
       onOpenLayers={() => onSheetChange({ name: 'layers' })}
       onPlanAgain={
@@ -53,7 +55,6 @@ export function PlannerScreenView({
           map={map}
           site={site}
           location={location}
-          layerStates={airspace?.layers}
           topBar={topBar}
           sheetHeight={sheetHeight}
           onEditRadius={() => onSheetChange({ name: 'radius' })}
