@@ -27,6 +27,16 @@ CREATE TABLE "airspace_zones" (
 	"coarse_outline" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "assistant_exchanges" (
+	"sequence" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "assistant_exchanges_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"question_id" uuid NOT NULL,
+	"question" text NOT NULL,
+	"flight_id" uuid,
+	"asked_at" timestamp with time zone NOT NULL,
+	"answer" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -161,6 +171,7 @@ CREATE TABLE "weather_copies" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "assistant_exchanges" ADD CONSTRAINT "assistant_exchanges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_grants" ADD CONSTRAINT "plan_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -174,6 +185,9 @@ ALTER TABLE "usage_claims" ADD CONSTRAINT "usage_claims_user_id_users_id_fk" FOR
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "airspace_zones_bounds_index" ON "airspace_zones" USING gist ("bounds");--> statement-breakpoint
+CREATE UNIQUE INDEX "assistant_exchanges_question_index" ON "assistant_exchanges" USING btree ("user_id","question_id");--> statement-breakpoint
+CREATE INDEX "assistant_exchanges_history_index" ON "assistant_exchanges" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "assistant_exchanges_reservation_index" ON "assistant_exchanges" USING btree ("asked_at") WHERE "assistant_exchanges"."answer" is null;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_next_check_index" ON "purchases" USING btree ("next_check_at");--> statement-breakpoint

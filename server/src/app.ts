@@ -19,6 +19,7 @@ import { createProfileFeature } from './features/profile';
 import { createSyncFeature } from './features/sync';
 import { createTeamFeature } from './features/team';
 import { createWeatherFeature } from './features/weather';
+import { createWeatherLoader } from './features/weather/service';
 import type { ServerFeature } from './features/feature';
 import { createErrorHandler, rejectUnknownRoute } from './http/errors';
 import { createRequestLog } from './http/requestLog';
@@ -28,11 +29,12 @@ import type { StoreVerifiers } from './providers/stores';
 const MAX_JSON_BODY_SIZE = '4mb';
 
 function createFeatures(context: AppContext, storeVerifiers: StoreVerifiers): ServerFeature[] {
+  const loadWeather = createWeatherLoader(context);
   const areas = [
     createHealthFeature(context),
     createAuthFeature(context),
     createAirspaceFeature(context),
-    createWeatherFeature(context),
+    createWeatherFeature(context, loadWeather),
     createPlacesFeature(context),
     createProfileFeature(),
     createFlightsFeature(),
@@ -42,7 +44,7 @@ function createFeatures(context: AppContext, storeVerifiers: StoreVerifiers): Se
     createPlansFeature(context),
     createBillingFeature(context, storeVerifiers),
     createTeamFeature(context),
-    createAssistantFeature(context),
+    createAssistantFeature(context, loadWeather),
   ];
   const recordHandlers = areas.flatMap(area => area.recordHandlers ?? []);
   const userDataDeleters = areas.flatMap(area => area.deleteUserData ?? []);

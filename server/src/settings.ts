@@ -30,6 +30,7 @@ export const settingsSchema = z.object({
   ASSISTANT_URL: originSchema.optional(),
   ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_TIMEOUT_MS: z.coerce.number().int().min(1).max(60_000).default(20_000),
 
   APP_STORE_URL: originSchema.optional(),
   APP_STORE_SANDBOX_URL: originSchema.optional(),

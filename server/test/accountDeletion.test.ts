@@ -64,6 +64,7 @@ async function createPopulatedAccount() {
   const attachment = await uploadAttachment(account);
   await createRecord(account, 'credential', buildCredentialFields({ attachments: [attachment] }));
   await account.api.post('/billing/verify').send(createLocalReceipt('pro', id)).expect(200);
+  await account.api.post('/assistant').send({ text: 'Do I need insurance?' }).expect(200);
   await server.anonymous.post('/auth/request').send({ email }).expect(200);
   const invitingTeamId = await createTeam(await server.createAccount());
   await server.db

@@ -1,1 +1,2 @@
-export {};
+export * from './flightCheck';
+export * from './protocol';

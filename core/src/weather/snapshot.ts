@@ -11,7 +11,7 @@ import type { WeatherFlight } from './span';
 import { weatherWarnings, weatherWarningSchema } from './warnings';
 
 /** The worst conditions in a flight's span. A value is null unless it is known for the whole span. */
-const weatherSnapshotSchema = z.object({
+export const weatherSnapshotSchema = z.object({
   /** Null if neither a forecast nor Kp was available. */
   updatedAt: instantSchema.nullable(),
   stale: z.boolean(),

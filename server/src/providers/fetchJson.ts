@@ -1,7 +1,7 @@
 /** Follows no redirect. Resolves to null for an empty body. Errors omit the query of `url`. */
 export async function fetchJson(
   url: string,
-  options: { signal: AbortSignal; headers?: Record<string, string> },
+  options: Pick<RequestInit, 'method' | 'headers' | 'body'> & { signal: AbortSignal },
 ): Promise<unknown> {
   const response = await fetch(url, { ...options, redirect: 'error' });
   const text = await response.text();

@@ -1,6 +1,81 @@
+import { assistantQuestionSchema, MS_PER_MINUTE } from '@vencejo/core';
+import type { AssistantExchange, AssistantQuestion } from '@vencejo/core';
+import { Router } from 'express';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
 import type { AppContext } from '../../context';
+import { getCallerId } from '../../http/caller';
+import { parseInput } from '../../http/errors';
+import { createRateLimit } from '../../http/rateLimit';
 import type { ServerFeature } from '../feature';
+import type { WeatherLoader } from '../weather/service';
+import { createAnswerer } from './answerer';
+import {
+  cancelExpiredReservations,
+  cancelReservation,
+  loadHistoryPage,
+  reserveQuestion,
+  saveAnswer,
+  toExchange,
+} from './exchangeRepository';
 
-export function createAssistantFeature(_context: AppContext): ServerFeature {
-  return {};
+const HISTORY_PAGE_SIZE = 20;
+const RATE_LIMIT = { name: 'assistant', maxCount: 60, windowSeconds: 60 };
+
+const historyQuerySchema = z.object({ before: z.coerce.number().int().positive().optional() });
+
+export function createAssistantFeature(
+  context: AppContext,
+  loadWeather: WeatherLoader,
+): ServerFeature {
+  const { db } = context;
+  const enforceRateLimit = createRateLimit(context, RATE_LIMIT);
+  const answerQuestion = createAnswerer(context, loadWeather);
+
+  /** No lock or connection is held between the reservation and its outcome. */
+  async function runExchange(
+    userId: string,
+    question: AssistantQuestion,
+  ): Promise<AssistantExchange> {
+    const { id: questionId = randomUUID(), text, flightId } = question;
+    const row = await reserveQuestion(context, { userId, questionId, question: text, flightId });
+    if (row.answer) return toExchange(row, row.answer);
+    try {
+      const answer = await answerQuestion(userId, question);
+      await saveAnswer(db, row, answer);
+      return toExchange(row, answer);
+    } catch (error) {
+      await cancelReservation(db, row);
+      throw error;
+    }
+  }
+
+  const router = Router();
+
+  router.post('/assistant', async (request, response) => {
+    const question = parseInput(assistantQuestionSchema, request.body);
+    const userId = getCallerId(response);
+    await enforceRateLimit(userId);
+    response.json(await runExchange(userId, question));
+  });
+
+  router.get('/assistant/history', async (request, response) => {
+    const { before } = parseInput(historyQuerySchema, request.query);
+    const page = await loadHistoryPage(db, getCallerId(response), {
+      before,
+      pageSize: HISTORY_PAGE_SIZE,
+    });
+    response.set('Cache-Control', 'no-store').json(page);
+  });
+
+  return {
+    router,
+    jobs: [
+      {
+        name: 'assistant-cleanup',
+        intervalMs: 5 * MS_PER_MINUTE,
+        run: () => cancelExpiredReservations(context),
+      },
+    ],
+  };
 }

@@ -5,7 +5,7 @@ import type { AppContext } from '../../context';
 import { parseInput } from '../../http/errors';
 import type { ServerFeature } from '../feature';
 import { deleteObsoleteCopies } from './copyRepository';
-import { createWeatherLoader } from './service';
+import type { WeatherLoader } from './service';
 
 /** A blank parameter is refused, because it would coerce to 0. */
 function createDegreesSchema(maxDegrees: number): z.ZodType<number> {
@@ -17,8 +17,10 @@ const weatherQuerySchema = z.object({
   lon: createDegreesSchema(180),
 });
 
-export function createWeatherFeature(context: AppContext): ServerFeature {
-  const loadWeather = createWeatherLoader(context);
+export function createWeatherFeature(
+  context: AppContext,
+  loadWeather: WeatherLoader,
+): ServerFeature {
   const router = Router().get('/weather', async (request, response) => {
     const { lat, lon } = parseInput(weatherQuerySchema, request.query);
     response.json(await loadWeather([lon, lat]));

@@ -71,7 +71,9 @@ function createKpLoader(context: AppContext): () => Promise<Weather['kp']> {
   };
 }
 
-export function createWeatherLoader(context: AppContext): (point: LonLat) => Promise<Weather> {
+export type WeatherLoader = (point: LonLat) => Promise<Weather>;
+
+export function createWeatherLoader(context: AppContext): WeatherLoader {
   const loadForecast = createForecastLoader(context);
   const loadKp = createKpLoader(context);
   return async point => {
