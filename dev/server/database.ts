@@ -11,7 +11,10 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function runQuery(text: string, databaseUrl = getDatabaseUrl('postgres')): Promise<void> {
+export async function runQuery(
+  text: string,
+  databaseUrl = getDatabaseUrl('postgres'),
+): Promise<void> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,

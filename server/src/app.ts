@@ -23,6 +23,7 @@ import { createWeatherLoader } from './features/weather/service';
 import type { ServerFeature } from './features/feature';
 import { createErrorHandler, rejectUnknownRoute } from './http/errors';
 import { createRequestLog } from './http/requestLog';
+import { createJsonParser, rejectMalformedUrl } from './http/requestParsing';
 import type { Job } from './jobs/scheduler';
 import type { StoreVerifiers } from './providers/stores';
 
@@ -62,9 +63,9 @@ export function createApp(
   const features = createFeatures(context, storeVerifiers);
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
-  app.use(createRequestLog(context.logger), helmet(), compression());
+  app.use(createRequestLog(context.logger), helmet(), compression(), rejectMalformedUrl);
   app.use(features.flatMap(feature => feature.publicRouter ?? []));
-  app.use(createAuthentication(context), express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(createAuthentication(context), createJsonParser(MAX_JSON_BODY_SIZE));
   app.use(features.flatMap(feature => feature.router ?? []));
   app.use(rejectUnknownRoute, createErrorHandler(context.logger));
   return { app, jobs: features.flatMap(feature => feature.jobs ?? []) };

@@ -1,3 +1,4 @@
+import { describeFailure } from './db/describeFailure';
 import { startScheduler } from './jobs/scheduler';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './providers/mailer';
@@ -19,12 +20,12 @@ async function runServer(): Promise<void> {
   logger.info({ host: settings.HOST, port: server.port }, 'Listening');
 
   await new Promise(resolve => process.once('SIGTERM', resolve).once('SIGINT', resolve));
-  await scheduler.stop();
-  await server.stop();
+  logger.info('Stopping');
+  await server.stop(scheduler.stop());
   logger.info('Stopped');
 }
 
 runServer().catch((error: unknown) => {
-  console.error(String(error));
+  console.error(describeFailure(error));
   process.exit(1);
 });

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { STARTER_GEODATA_DIRECTORY } from './paths';
 import { enaireSettingsShape } from './providers/enaire/settings';
 
-const originSchema = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''));
+const originSchema = z
+  .url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' })
+  .transform(url => url.replace(/\/+$/, ''));
 
 export const settingsSchema = z.object({
-  DATABASE_URL: z.string(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string(),
   AUTH_SECRET: z.string().min(16),
   PUBLIC_URL: originSchema,
@@ -16,6 +18,8 @@ export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  /** The airspace mirror can hold two connections for minutes. */
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   GEODATA_DIR: z.string().default(STARTER_GEODATA_DIRECTORY),
 
@@ -59,6 +63,10 @@ export function parseSettings<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = schema.safeParse(variables);
-  if (!result.success) throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `  ${name}: ${name in variables ? message : 'Required, but not set'}`;
+  });
+  throw new Error(['Invalid settings (see .env.example):', ...problems].join('\n'));
 }

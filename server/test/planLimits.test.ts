@@ -51,7 +51,7 @@ async function createAccountWithFlights(flightCount: number, plan?: 'pro') {
 describe('simultaneous requests to two server processes', () => {
   let secondServer: Awaited<ReturnType<typeof startServerProcess>>;
   beforeAll(async () => {
-    secondServer = await startServerProcess(server);
+    secondServer = await startServerProcess(server.deployment.environment);
   });
   afterAll(() => secondServer.stop());
 

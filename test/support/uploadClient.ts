@@ -66,7 +66,7 @@ function interceptUploads({ http }: ApiClient) {
 
 /** The phone's store, sync and upload queue. Passing an earlier client's `device` simulates a restart. */
 export async function openUploadClient(
-  server: TestServer,
+  server: Pick<TestServer, 'url'>,
   { token, user }: TestAccount,
   device = createDevice(),
 ) {

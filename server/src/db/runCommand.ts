@@ -5,9 +5,14 @@ import type { Database } from './client';
 import { describeFailure } from './describeFailure';
 import { migrateDatabase } from './migrate';
 
+const databaseSettingsSchema = settingsSchema.pick({
+  DATABASE_URL: true,
+  DATABASE_POOL_SIZE: true,
+});
+
 async function runOnMigratedDatabase(command: (db: Database) => Promise<void>): Promise<void> {
-  const { DATABASE_URL } = parseSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
-  const db = connectDatabase(DATABASE_URL, createLogger('warn'));
+  const settings = parseSettings(databaseSettingsSchema, process.env);
+  const db = connectDatabase(settings, createLogger('warn'));
   try {
     await migrateDatabase(db);
     await command(db);

@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { isDatabaseUnavailable } from '../db/availability';
 import { MailDeliveryError } from '../providers/mailer';
 
 /** Sent as `{error: {code, message, ...details}}`. Clients branch on `code`. */
@@ -25,6 +26,8 @@ function toHttpError(error: unknown): HttpError {
   if (error instanceof MailDeliveryError) {
     return new HttpError(503, 'mail_unavailable', 'The mail server did not accept the message');
   }
+  if (isDatabaseUnavailable(error))
+    return new HttpError(503, 'database_unavailable', 'The database does not answer');
   const status = clientErrorSchema.safeParse(error).data?.status;
   if (status === 413) return new HttpError(413, 'body_too_large', 'The request body is too large');
   if (status) return new HttpError(status, 'invalid_request', 'The request is malformed');

@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { AppContext } from '../context';
+import { throwDatabaseUnavailable } from '../db/availability';
 import { rateLimits } from '../db/schema/auth';
 import { HttpError } from './errors';
 import { hashSecret } from './secrets';
@@ -11,8 +12,11 @@ interface RateLimitOptions {
   windowSeconds: number;
 }
 
-/** Counts one request for `key`, and throws a 429 once the window's allowance is used. */
-export type RateLimit = (key: string) => Promise<void>;
+/**
+ * Counts one request for `key`, and throws a 429 once the window's allowance is used. It takes its
+ * own connection, so it must not be called inside a transaction.
+ */
+export type RateLimit = (key: string) => Promise<{ refund(): Promise<unknown> }>;
 
 export function createRateLimit(context: AppContext, options: RateLimitOptions): RateLimit {
   const limiter = new RateLimiterPostgres({
@@ -26,10 +30,12 @@ export function createRateLimit(context: AppContext, options: RateLimitOptions):
     duration: options.windowSeconds,
   });
   return async key => {
+    const keyHash = hashSecret(context.settings, key);
     try {
-      await limiter.consume(hashSecret(context.settings, key));
+      await limiter.consume(keyHash);
+      return { refund: () => limiter.reward(keyHash) };
     } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      if (!(rejection instanceof RateLimiterRes)) throwDatabaseUnavailable(rejection);
       throw new HttpError(429, 'rate_limited', 'Too many requests', {
         retryAfterSeconds: Math.ceil(rejection.msBeforeNext / 1000),
       });

@@ -1,13 +1,14 @@
 import { MS_PER_MINUTE } from '@vencejo/core';
 import { eq } from 'drizzle-orm';
 import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 import type { AppContext } from '../context';
 import { jobSchedule } from '../db/schema/jobs';
 
 export interface Job {
   name: string;
   intervalMs: number;
-  /** `signal` aborts when the server shuts down. */
+  /** `signal` aborts when the server shuts down or loses the job's lock. The job then stays due. */
   run(signal: AbortSignal): Promise<void>;
 }
 
@@ -46,7 +47,14 @@ export async function runJobIfDue(
   signal: AbortSignal,
 ): Promise<void> {
   if (!(await isJobDue(context, job))) return;
-  const client = await context.db.$client.connect();
+  // The lock has its own connection: jobs that held the pool's would leave none for their queries.
+  const client = new pg.Client(context.db.$client.options);
+  const lockController = new AbortController();
+  client.on('error', error => {
+    context.logger.warn({ err: error, job: job.name }, 'Job lock lost');
+    lockController.abort();
+  });
+  await client.connect();
   try {
     const { rows } = await client.query<{ locked: boolean }>(
       'select pg_try_advisory_lock(hashtext($1)) as locked',
@@ -54,10 +62,10 @@ export async function runJobIfDue(
     );
     // Another process may have finished the job between the first check and the lock.
     if (rows[0]?.locked && (await isJobDue(context, job)))
-      await runAndReschedule(context, job, signal);
+      await runAndReschedule(context, job, AbortSignal.any([signal, lockController.signal]));
   } finally {
-    // Destroying the connection releases the lock.
-    client.release(true);
+    // Closing the connection releases the lock.
+    await client.end();
   }
 }
 

@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 export interface Mail {
   to: string;
@@ -16,6 +17,14 @@ export class MailDeliveryError extends Error {
 
 const SMTP_TIMEOUT_MS = 8000;
 
+const smtpRefusalSchema = z.object({ command: z.string(), responseCode: z.number() });
+
+/** Omits the text of the server's reply, which can quote the recipient, the code or the link. */
+function describeSmtpFailure(error: unknown): string {
+  const refusal = smtpRefusalSchema.safeParse(error).data;
+  return refusal ? `${refusal.command} was answered with ${refusal.responseCode}` : String(error);
+}
+
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const url = new URL(smtpUrl);
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
@@ -27,7 +36,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
       try {
         await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
       } catch (error) {
-        throw new MailDeliveryError(`SMTP delivery failed: ${String(error)}`);
+        throw new MailDeliveryError(`SMTP delivery failed: ${describeSmtpFailure(error)}`);
       }
     },
   };

@@ -1,12 +1,7 @@
 import type { Language, PlanId } from '@vencejo/core';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import supertest from 'supertest';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../../dev/server/database';
-import { startMailbox } from '../../../dev/server/mailbox';
 import { users } from '../../src/db/schema/users';
 import { loadUser } from '../../src/features/account/loadUser';
 import { signInVerifiedEmail } from '../../src/features/auth';
@@ -16,6 +11,7 @@ import { createStoreVerifiers } from '../../src/providers/stores';
 import type { StoreVerifiers } from '../../src/providers/stores';
 import { startServer } from '../../src/server';
 import { parseSettings, settingsSchema } from '../../src/settings';
+import { createTestDeployment } from './testDeployment';
 
 interface TestServerOptions {
   environment?: Record<string, string>;
@@ -47,17 +43,9 @@ function createClock() {
 
 /** Starts the real server on loopback, with a new database and mailbox. Jobs run only on request. */
 export async function startTestServer(options: TestServerOptions = {}) {
-  const databaseName = `vencejo_test_${randomUUID().replaceAll('-', '')}`;
-  await createDatabase(databaseName);
-  const mailbox = await startMailbox();
-  const filesDirectory = await mkdtemp(join(tmpdir(), 'vencejo-files-'));
+  const deployment = await createTestDeployment();
   const settings = parseSettings(settingsSchema, {
-    DATABASE_URL: getDatabaseUrl(databaseName),
-    SMTP_URL: mailbox.smtpUrl,
-    MAIL_FROM: 'Vencejo <no-reply@vencejo.test>',
-    AUTH_SECRET: randomUUID(),
-    PUBLIC_URL: 'https://api.vencejo.test',
-    FILES_DIR: filesDirectory,
+    ...deployment.environment,
     PORT: '0',
     ...options.environment,
   });
@@ -78,7 +66,8 @@ export async function startTestServer(options: TestServerOptions = {}) {
     context,
     db: context.db,
     clock,
-    mailbox,
+    deployment,
+    mailbox: deployment.mailbox,
     logLines,
     jobNames: server.jobs.map(job => job.name),
     /** Sends requests without a session. */
@@ -107,9 +96,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
     async stop() {
       await server.stop();
-      await mailbox.stop();
-      await dropDatabase(databaseName);
-      await rm(filesDirectory, { recursive: true, force: true });
+      await deployment.remove();
     },
   };
 }

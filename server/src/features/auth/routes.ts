@@ -1,9 +1,10 @@
 import { LANGUAGES, linkTokenSchema, signInProofSchema, signInRequestSchema } from '@vencejo/core';
-import { json, Router } from 'express';
+import { Router } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { parseInput } from '../../http/errors';
 import { createRateLimit } from '../../http/rateLimit';
+import { createJsonParser } from '../../http/requestParsing';
 import { renderLinkPage } from './messages';
 import { sendSignInChallenge, verifySignIn } from './service';
 import { deleteSession } from './sessions';
@@ -33,19 +34,24 @@ export function createSignInRouter(context: AppContext): Router {
     maxCount: 600,
     windowSeconds: QUARTER_HOUR_SECONDS,
   });
-  const parseBody = json({ limit: '4kb' });
+  const parseBody = createJsonParser('4kb');
   const router = Router();
 
-  router.post('/auth/request', parseBody, async (request, response) => {
+  router.post('/auth/request', ...parseBody, async (request, response) => {
     const input = parseInput(signInRequestSchema, request.body);
     await limitIpAddress(String(request.ip));
-    await limitEmailBurst(input.email);
-    await limitEmailDaily(input.email);
-    await sendSignInChallenge(context, input);
+    const charges = [await limitEmailBurst(input.email), await limitEmailDaily(input.email)];
+    try {
+      await sendSignInChallenge(context, input);
+    } catch (error) {
+      // Retrying during a mail outage must not lock the address out afterwards.
+      await Promise.allSettled(charges.map(charge => charge.refund()));
+      throw error;
+    }
     response.json({});
   });
 
-  router.post('/auth/verify', parseBody, async (request, response) => {
+  router.post('/auth/verify', ...parseBody, async (request, response) => {
     const proof = parseInput(signInProofSchema, request.body);
     await limitIpAddress(String(request.ip));
     response.json(await verifySignIn(context, proof));

@@ -51,12 +51,13 @@ export async function sendSignInChallenge(
     failedAttemptCount: 0,
     expiresAt: new Date(getNow().getTime() + SIGN_IN_CODE_LIFETIME_MIN * MS_PER_MINUTE),
   };
+  const link = `${settings.PUBLIC_URL}/auth/link?language=${language}&token=${linkToken}`;
+  await mailer.sendMail({ to: email, ...composeSignInMail(language, code, link) });
+  // Stored after delivery, so that a failed mail does not invalidate the previous code.
   await db
     .insert(signInChallenges)
     .values(challenge)
     .onConflictDoUpdate({ target: signInChallenges.email, set: challenge });
-  const link = `${settings.PUBLIC_URL}/auth/link?language=${language}&token=${linkToken}`;
-  await mailer.sendMail({ to: email, ...composeSignInMail(language, code, link) });
 }
 
 /** Deletes and returns the challenge that `proof` answers. A wrong code counts as a failed attempt. */
