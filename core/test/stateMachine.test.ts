@@ -33,6 +33,7 @@ test.each<[UserKind, FlightStatus, FlightStatus, FlightStatus | undefined]>([
   ['teamPilot', 'rejected', 'pending_approval', 'pending_approval'],
   ['teamPilot', 'pending_approval', 'planned', 'pending_approval'],
   ['teamPilot', 'approved', 'pending_approval', 'pending_approval'],
+  ['teamPilot', 'planned', 'pending_approval', 'pending_approval'],
   ['lapsedTeamPilot', 'pending_approval', 'planned', 'planned'],
   ['solo', 'planned', 'cancelled', 'cancelled'],
   ['admin', 'pending_approval', 'approved', undefined],

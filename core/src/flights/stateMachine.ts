@@ -4,7 +4,7 @@ import type { User } from '../records/user';
 
 const NEXT_STATUSES: Record<FlightStatus, readonly FlightStatus[]> = {
   draft: ['planned', 'pending_approval', 'cancelled'],
-  planned: ['in_progress', 'cancelled'],
+  planned: ['in_progress', 'pending_approval', 'cancelled'],
   pending_approval: ['approved', 'rejected', 'cancelled'],
   approved: ['in_progress', 'pending_approval', 'cancelled'],
   rejected: ['pending_approval', 'planned', 'cancelled'],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { layerStatesSchema, VERDICTS } from '../airspace/zone';
 import { findAreaError } from '../geometry/areaRules';
+import { flightApprovalSchema } from './approval';
 import { flightAreaSchema } from './area';
 import { briefingFindingsSchema } from './finding';
 import {
@@ -78,6 +79,10 @@ export const flightSchema = z
     status: z.enum(FLIGHT_STATUSES).default('draft'),
     /** Set by the server: the status it held when a flight not cleared to start was flown. */
     flownWhile: makeOptional(z.enum(FLIGHT_STATUSES)),
+    /** Set by the server: how many times a plan of this flight has been sent for approval. */
+    planVersion: z.int().min(0).default(0),
+    /** Set by the server. */
+    approval: makeOptional(flightApprovalSchema),
     actualStart: makeOptional(instantSchema),
     actualEnd: makeOptional(instantSchema),
     batteries: makeOptional(z.int().min(0).max(99)),

@@ -1,3 +1,4 @@
+export * from './approval';
 export * from './area';
 export * from './checklistRun';
 export * from './credential';

@@ -24,6 +24,8 @@ const DERIVED_FIELDS = new Set([
   'createdAt',
   'completedAt',
   'flownWhile',
+  'planVersion',
+  'approval',
   'weatherSnapshot',
   'startWeatherSnapshot',
   'briefingSnapshot',

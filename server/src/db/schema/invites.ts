@@ -1,3 +1,4 @@
+import type { TeamInvite } from '@vencejo/core';
 import { index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { teams } from './users';
 
@@ -10,7 +11,7 @@ export const invites = pgTable(
       .references(() => teams.id, { onDelete: 'cascade' }),
     email: text().notNull(),
     /** A pending invite past `expiresAt` is reported as expired. */
-    status: text().$type<'pending' | 'accepted' | 'revoked'>().notNull(),
+    status: text().$type<Exclude<TeamInvite['status'], 'expired'>>().notNull(),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
   },
   table => [

@@ -5,7 +5,7 @@ import { rateLimits, sessions, signInChallenges } from '../../db/schema/auth';
 import type { ServerFeature } from '../feature';
 import { createSignInRouter, createSignOutRouter } from './routes';
 
-export { signInVerifiedEmail } from './service';
+export { findAccountLanguage, signInVerifiedEmail } from './service';
 export { createAuthentication } from './sessions';
 
 async function deleteExpiredRows({ db, getNow }: AppContext): Promise<void> {

@@ -26,7 +26,10 @@ function hashCode(context: AppContext, email: string, code: string): string {
   return hashSecret(context.settings, `${email}:${code}`);
 }
 
-async function findAccountLanguage(db: Queryable, email: string): Promise<Language | undefined> {
+export async function findAccountLanguage(
+  db: Queryable,
+  email: string,
+): Promise<Language | undefined> {
   const [user] = await db
     .select({ language: users.language })
     .from(users)

@@ -1,12 +1,17 @@
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { invites } from '../../db/schema/invites';
+import { loadUser } from '../account/loadUser';
 import type { ServerFeature } from '../feature';
+import { deleteTeamData } from './accountDeletion';
+import { approvalHandler } from './approvalHandler';
+import { createTeamRouter } from './routes';
 
-export function createTeamFeature(_context: AppContext): ServerFeature {
+export function createTeamFeature(context: AppContext): ServerFeature {
   return {
-    async deleteUserData(transaction, { email }) {
-      await transaction.delete(invites).where(eq(invites.email, email));
+    router: createTeamRouter(context),
+    recordHandlers: { flight: approvalHandler },
+    async deleteUserData(transaction, { id }) {
+      const user = await loadUser(transaction, id);
+      await deleteTeamData({ transaction, user, now: context.getNow() });
     },
   };
 }

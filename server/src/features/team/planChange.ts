@@ -4,6 +4,8 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { teams, users } from '../../db/schema/users';
 import type { LockedAccount } from '../plans/limits';
+import { releasePendingFlights } from './teamFlights';
+import { loadTeam } from './teamScope';
 
 const TEAM_NAME_FORMATS: Record<Language, (ownerName: string) => string> = {
   en: ownerName => `${ownerName}’s team`,
@@ -23,5 +25,10 @@ async function createTeam({ transaction, user }: LockedAccount): Promise<void> {
 
 /** Runs when a user's own plan changes to `plan`. `account.user` predates the change. */
 export async function applyTeamPlanChange(account: LockedAccount, plan: PlanId): Promise<void> {
-  if (plan === 'business' && account.user.teamId === null) await createTeam(account);
+  const { transaction, user } = account;
+  if (plan === 'business' && user.teamId === null) await createTeam(account);
+  if (plan !== 'business' && user.role === 'owner') {
+    const team = await loadTeam(transaction, user.teamId);
+    await releasePendingFlights({ ...account, team }, 'draft');
+  }
 }

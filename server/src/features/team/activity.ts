@@ -1,0 +1,57 @@
+import { getMemberName, isTeamManager } from '@vencejo/core';
+import type { ActivityPage, ActivityQuery, User } from '@vencejo/core';
+import { and, desc, eq, lt } from 'drizzle-orm';
+import type { Queryable } from '../../db/client';
+import { activityEvents, approvals } from '../../db/schema/team';
+import { assertPermitted, loadTeam } from './teamScope';
+import type { TeamScope } from './teamScope';
+
+export const ACTIVITY_PAGE_SIZE = 30;
+
+type NewEvent = Omit<typeof activityEvents.$inferInsert, 'teamId' | 'actorId' | 'actorName' | 'at'>;
+
+export async function recordActivity(
+  { transaction, team, user, now }: TeamScope,
+  event: NewEvent,
+): Promise<void> {
+  await transaction.insert(activityEvents).values({
+    ...event,
+    teamId: team.id,
+    actorId: user.id,
+    actorName: getMemberName(user),
+    at: now,
+  });
+}
+
+export async function loadActivityPage(
+  db: Queryable,
+  user: User,
+  query: ActivityQuery,
+): Promise<ActivityPage> {
+  const team = await loadTeam(db, user.teamId);
+  assertPermitted(isTeamManager(user));
+  const { id, sequence, actorId, actorName, verb, targetId, targetName, at } = activityEvents;
+  const rows = await db
+    .select({
+      sequence,
+      comment: approvals.comment,
+      event: { id, actorId, actorName, verb, targetId, targetName, at },
+    })
+    .from(activityEvents)
+    .leftJoin(approvals, eq(approvals.id, activityEvents.approvalId))
+    .where(
+      and(
+        eq(activityEvents.teamId, team.id),
+        query.actorId ? eq(actorId, query.actorId) : undefined,
+        query.cursor ? lt(sequence, query.cursor) : undefined,
+      ),
+    )
+    .orderBy(desc(sequence))
+    .limit(ACTIVITY_PAGE_SIZE + 1);
+  const page = rows.slice(0, ACTIVITY_PAGE_SIZE);
+  const lastRow = page.at(-1);
+  return {
+    events: page.map(({ event, comment }) => ({ ...event, comment, at: event.at.toISOString() })),
+    nextCursor: lastRow && rows.length > page.length ? lastRow.sequence : null,
+  };
+}

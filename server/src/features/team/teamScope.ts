@@ -1,0 +1,55 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Queryable } from '../../db/client';
+import { teams, users } from '../../db/schema/users';
+import { HttpError } from '../../http/errors';
+import { loadUser } from '../account/loadUser';
+import { lockAccount } from '../account/lockAccount';
+import { enforceLimit } from '../plans/limits';
+import type { LockedAccount } from '../plans/limits';
+
+type TeamRow = typeof teams.$inferSelect & { isActive: boolean };
+
+/** A transaction that holds the locks of `user` and `team`. */
+export interface TeamScope extends LockedAccount {
+  team: TeamRow;
+}
+
+export async function loadTeam(db: Queryable, teamId: string | null): Promise<TeamRow> {
+  const [team] = teamId
+    ? await db
+        .select({ ...getTableColumns(teams), isActive: sql<boolean>`${users.plan} = 'business'` })
+        .from(teams)
+        .innerJoin(users, eq(users.id, teams.ownerId))
+        .where(eq(teams.id, teamId))
+    : [];
+  if (!team) throw new HttpError(403, 'not_in_team', 'The caller is not a member of a team');
+  return team;
+}
+
+/** Runs `action` in a transaction that holds the locks of the user and their team. */
+export function runInTeam<Result>(
+  context: AppContext,
+  userId: string,
+  action: (scope: TeamScope) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction(async transaction => {
+    const user = await lockAccount(transaction, userId);
+    const team = await loadTeam(transaction, user.teamId);
+    return action({ transaction, user, team, now: context.getNow() });
+  });
+}
+
+export function assertPermitted(isPermitted: boolean): void {
+  if (!isPermitted)
+    throw new HttpError(403, 'forbidden', "The caller's team role does not permit this request");
+}
+
+/**
+ * Throws `plan_limit` unless the owner's plan covers the team's seats and `addedSeatCount` more.
+ * A lapsed plan has no seats, so it always fails.
+ */
+export async function enforceTeamPlan(scope: TeamScope, addedSeatCount = 0): Promise<void> {
+  const owner = await loadUser(scope.transaction, scope.team.ownerId);
+  await enforceLimit({ ...scope, user: owner }, 'seats', addedSeatCount);
+}
