@@ -134,6 +134,43 @@ CREATE TABLE "revisions" (
 	"version" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activity_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "activity_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"actor_id" uuid NOT NULL,
+	"actor_name" text NOT NULL,
+	"verb" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"target_name" text NOT NULL,
+	"target_user_id" uuid,
+	"invite_id" uuid,
+	"approval_id" uuid,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"flight_id" uuid NOT NULL,
+	"plan_version" integer NOT NULL,
+	"approver_id" uuid,
+	"decision" text NOT NULL,
+	"comment" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"team_id" uuid NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"due_date" text,
+	"flight_id" uuid,
+	"flight_title" text,
+	"status" text NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "usage_claims" (
 	"user_id" uuid NOT NULL,
 	"limit_id" text NOT NULL,
@@ -181,6 +218,16 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_team_id_teams_id_fk" FOREIGN KEY (
 ALTER TABLE "applied_changes" ADD CONSTRAINT "applied_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revisions" ADD CONSTRAINT "revisions_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_target_user_id_users_id_fk" FOREIGN KEY ("target_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_approval_id_approvals_id_fk" FOREIGN KEY ("approval_id") REFERENCES "public"."approvals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_flight_id_records_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."records"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_approver_id_users_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_flight_id_records_id_fk" FOREIGN KEY ("flight_id") REFERENCES "public"."records"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_claims" ADD CONSTRAINT "usage_claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -199,5 +246,11 @@ CREATE UNIQUE INDEX "records_owner_version_index" ON "records" USING btree ("own
 CREATE INDEX "records_owner_entity_index" ON "records" USING btree ("owner_id","entity");--> statement-breakpoint
 CREATE INDEX "records_references_index" ON "records" USING gin ("referenced_ids");--> statement-breakpoint
 CREATE UNIQUE INDEX "revisions_owner_version_index" ON "revisions" USING btree ("owner_id","version");--> statement-breakpoint
+CREATE INDEX "activity_events_team_index" ON "activity_events" USING btree ("team_id","sequence");--> statement-breakpoint
+CREATE INDEX "activity_events_actor_index" ON "activity_events" USING btree ("actor_id","sequence");--> statement-breakpoint
+CREATE INDEX "activity_events_approval_index" ON "activity_events" USING btree ("approval_id");--> statement-breakpoint
+CREATE INDEX "approvals_flight_index" ON "approvals" USING btree ("flight_id");--> statement-breakpoint
+CREATE INDEX "tasks_team_index" ON "tasks" USING btree ("team_id","status");--> statement-breakpoint
+CREATE INDEX "tasks_flight_index" ON "tasks" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "usage_claims_month_index" ON "usage_claims" USING btree ("user_id","month","limit_id");--> statement-breakpoint
 CREATE INDEX "users_team_index" ON "users" USING btree ("team_id");

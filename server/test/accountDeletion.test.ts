@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { readdir } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
@@ -9,10 +9,12 @@ import {
 import { createLocalReceipt } from '../../dev/billing/localReceipt';
 import { createLocalVerifiers } from '../../dev/billing/localVerifiers';
 import { invites } from '../src/db/schema/invites';
-import { users } from '../src/db/schema/users';
 import { grantPlan } from '../src/features/billing/grantPlan';
 import { uploadAttachment } from './support/fileRequests';
 import { buildCreation, createRecord, postChanges, pullAllRecords } from './support/syncRequests';
+import { listTablesContaining } from './support/tableSearch';
+import { setMembership } from './support/teamAccounts';
+import { assignTask, postDecision } from './support/teamRequests';
 import { startTestServer } from './support/testServer';
 import type { TestAccount, TestServer } from './support/testServer';
 
@@ -21,21 +23,6 @@ beforeAll(async () => {
   server = await startTestServer({ storeVerifiers: createLocalVerifiers() });
 });
 afterAll(() => server.stop());
-
-async function listTablesContaining(...values: string[]) {
-  const { rows: tables } = await server.db.execute<{ name: string }>(
-    sql`select table_name as name from information_schema.tables where table_schema = 'public'`,
-  );
-  const patterns = sql.param(values.map(value => `%${value}%`));
-  const names: string[] = [];
-  for (const { name } of tables) {
-    const { rowCount } = await server.db.execute(
-      sql`select from ${sql.identifier(name)} as candidate where candidate::text ilike any(${patterns})`,
-    );
-    if (rowCount) names.push(name);
-  }
-  return names;
-}
 
 /** The tables with a foreign key to `users` or an `email` column. */
 async function listUserTables() {
@@ -55,6 +42,14 @@ async function createTeam(owner: TestAccount) {
   return (await grantPlan(server.db, owner.user.email, 'business', new Date())).teamId!;
 }
 
+async function addPilotWithFlight(teamId: string) {
+  const pilot = await server.createAccount();
+  await setMembership(server, pilot, teamId, 'pilot');
+  const droneId = await createRecord(pilot, 'drone', buildDroneFields());
+  const fields = buildFlightFields({ droneId, status: 'pending_approval' });
+  return { pilot, flightId: await createRecord(pilot, 'flight', fields) };
+}
+
 /** An account with a row in every user table. Extend it when a table is added. */
 async function createPopulatedAccount() {
   const account = await server.createAccount();
@@ -71,12 +66,14 @@ async function createPopulatedAccount() {
     .insert(invites)
     .values({ teamId: invitingTeamId, email, status: 'pending', expiresAt: new Date() });
   const teamId = await createTeam(account);
+  await assignTask(account, account);
+  await postDecision(account, (await addPilotWithFlight(teamId)).flightId).expect(204);
   return { account, identifiers: [id, email, teamId, attachment.storageKey!] };
 }
 
 test('the fixture has a row in every table that refers to a user', async () => {
   const { identifiers } = await createPopulatedAccount();
-  expect(await listTablesContaining(...identifiers)).toEqual(
+  expect(await listTablesContaining(server.db, ...identifiers)).toEqual(
     expect.arrayContaining(await listUserTables()),
   );
 });
@@ -84,7 +81,7 @@ test('the fixture has a row in every table that refers to a user', async () => {
 test("no table mentions a deleted user's id, address, team or file", async () => {
   const { account, identifiers } = await createPopulatedAccount();
   await account.api.delete('/account').expect(204);
-  expect(await listTablesContaining(...identifiers)).toEqual([]);
+  expect(await listTablesContaining(server.db, ...identifiers)).toEqual([]);
 });
 
 test("deletion removes the user's files and no others", async () => {
@@ -113,21 +110,12 @@ test('writes that race with the deletion leave no row', async () => {
     account.api.delete('/account').expect(204),
     ...writes.slice(4),
   ]);
-  expect(await listTablesContaining(account.user.id)).toEqual([]);
+  expect(await listTablesContaining(server.db, account.user.id)).toEqual([]);
 });
 
 test("a member keeps their own records when the team's owner is deleted", async () => {
-  const [owner, member] = await Promise.all([server.createAccount(), server.createAccount()]);
-  await server.db
-    .update(users)
-    .set({ teamId: await createTeam(owner), role: 'pilot' })
-    .where(eq(users.id, member.user.id));
-  const droneId = await createRecord(member, 'drone', buildDroneFields());
-  const flightId = await createRecord(
-    member,
-    'flight',
-    buildFlightFields({ droneId, status: 'pending_approval' }),
-  );
+  const owner = await server.createAccount();
+  const { pilot, flightId } = await addPilotWithFlight(await createTeam(owner));
   await owner.api.delete('/account').expect(204);
-  expect((await pullAllRecords(member)).map(record => record.id)).toContain(flightId);
+  expect((await pullAllRecords(pilot)).map(record => record.id)).toContain(flightId);
 });

@@ -1,7 +1,8 @@
 import { canChangeMemberRole, canRemoveMember, getMemberName, TEAM_ROLES } from '@vencejo/core';
 import type { ActivityVerb, AssignableRole, TeamMember } from '@vencejo/core';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
+import { records } from '../../db/schema/records';
 import { tasks } from '../../db/schema/team';
 import { teams, users } from '../../db/schema/users';
 import { HttpError } from '../../http/errors';
@@ -87,6 +88,11 @@ export async function deleteTeam(scope: TeamScope): Promise<void> {
   for (const { id, role } of await listMembers(transaction, team.id)) {
     if (role === 'owner') await separateRecords(scope, id);
     else await endMembership(scope, id);
+    // The column only routes tombstones to the team, so clearing it needs no revision.
+    await transaction
+      .update(records)
+      .set({ teamId: null })
+      .where(and(eq(records.ownerId, id), eq(records.teamId, team.id)));
   }
   await transaction.delete(teams).where(eq(teams.id, team.id));
 }

@@ -30,7 +30,9 @@ export function findMemberFlights(
   return scope.transaction
     .select()
     .from(records)
-    .where(and(matchMemberIds(scope, records.ownerId), eq(records.entity, 'flight'), ...conditions));
+    .where(
+      and(matchMemberIds(scope, records.ownerId), eq(records.entity, 'flight'), ...conditions),
+    );
 }
 
 /** Throws a 404 unless the flight is shared with the team. */
