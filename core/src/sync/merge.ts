@@ -29,6 +29,7 @@ const DERIVED_FIELDS = new Set([
   'weatherSnapshot',
   'startWeatherSnapshot',
   'briefingSnapshot',
+  'filedPlan',
   'requirements',
   'reminderId',
 ]);

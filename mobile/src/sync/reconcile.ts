@@ -5,7 +5,7 @@ import type { RecordEntry } from '../store/entry';
 import { cancelCascadedDeletions } from './cascadedDeletions';
 import type { EntryBatch } from './EntryBatch';
 import { addLostEdit, getLostValues, rebaseLostEdit } from './lostEdit';
-import { hasDeletedParent, hasUnsentFlight, undeleteRecord } from './undelete';
+import { hasDeletedParent, isFlightEvidence, undeleteRecord } from './undelete';
 
 /** Keeps the local copy of the deleted record if the phone has edits to it or may need it. */
 function applyTombstone(batch: EntryBatch, entry: RecordEntry, server: SyncRecord): void {
@@ -15,6 +15,8 @@ function applyTombstone(batch: EntryBatch, entry: RecordEntry, server: SyncRecor
     return batch.setEntry({ ...entry, server, queue: queue.slice(undeletionIndex) });
 
   const deletedCopy = getLastKnownFields(entry);
+  if (deletedCopy && isFlightEvidence(batch, entry)) return undeleteRecord(batch, entry);
+
   const edit = combineEdits(lostEdit ? [lostEdit, ...queue] : queue);
   const fields = getLostValues(entity, edit.base, edit);
   const isCopyKept =
@@ -22,14 +24,12 @@ function applyTombstone(batch: EntryBatch, entry: RecordEntry, server: SyncRecor
     (Object.keys(fields).length > 0 ||
       batch.listDependents(id).length > 0 ||
       hasDeletedParent(batch, entry));
-  const deleted = {
+  batch.setEntry({
     ...entry,
     server,
     queue: [],
     lostEdit: isCopyKept ? { fields, base: edit.base, deletedCopy } : null,
-  };
-  if (isCopyKept && hasUnsentFlight(entry)) undeleteRecord(batch, deleted);
-  else batch.setEntry(deleted);
+  });
 }
 
 /** An edit that was valid here, and is invalid only together with the server's copy, is a conflict. */

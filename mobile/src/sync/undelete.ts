@@ -4,6 +4,7 @@ import {
   createEntry,
   getCascadeParentId,
   getLastKnownFields,
+  getLocalFields,
   hasUserEdits,
   toTombstone,
 } from '../store/entry';
@@ -12,8 +13,17 @@ import type { EntryBatch } from './EntryBatch';
 import { rebaseLostEdit } from './lostEdit';
 
 /** Whether the entry's queue holds a take-off or a landing. */
-export function hasUnsentFlight(entry: RecordEntry): boolean {
+function hasUnsentFlight(entry: RecordEntry): boolean {
   return entry.queue.some(change => isFlownStatus(change.fields.status));
+}
+
+/** Whether the entry records a real flight, and so outlives the deletion of its draft. */
+export function isFlightEvidence(batch: EntryBatch, entry: RecordEntry): boolean {
+  if (entry.entity !== 'checklistRun') return hasUnsentFlight(entry);
+  const flight = batch.getEntry(getCascadeParentId(entry) ?? '');
+  return (
+    batch.store.isOwnRecord(entry.id) && isFlownStatus(flight && getLocalFields(flight)?.status)
+  );
 }
 
 function replaceDroneId(flight: RecordEntry, oldId: string, newId: string): RecordEntry {

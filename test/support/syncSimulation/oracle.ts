@@ -65,12 +65,14 @@ function expectNoEditAppliedTwice({ log, writes }: SimulationResult) {
 
 /** Only a real flight or the pilot's own choice brings a deleted record back. */
 function expectNoDeletedRecordToReturn({ log, writes }: SimulationResult) {
+  const isJustified = ({ id, fields }: RecordWrite) =>
+    [id, String(fields.flightId)].some(
+      recordId => log.listEvents(recordId, 'flown', 'restored').length > 0,
+    );
   const returns = listTransitions(writes).filter(
     ({ before, after }) => before.deleted && !after.deleted,
   );
-  expect(
-    returns.filter(({ after }) => log.listEvents(after.id, 'flown', 'restored').length === 0),
-  ).toEqual([]);
+  expect(returns.filter(({ after }) => !isJustified(after))).toEqual([]);
 }
 
 function expectEveryEditAccountedFor({ log, writes }: SimulationResult) {
