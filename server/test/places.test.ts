@@ -71,6 +71,8 @@ describe('GET /places', () => {
     ['l’hospitalet', "L'Hospitalet de Llobregat"],
     ['bar', 'Barcelona'],
     ['Mora', 'Mora'],
+    ['Figueras', 'Figueres'],
+    ['Valladoliz', 'Valladolid'],
     ['Sta. Cruz de Tenerife', 'Santa Cruz de Tenerife'],
     ['Getxo, Vizcaya', 'Getxo'],
     ['alcala henares', 'Alcalá de Henares'],

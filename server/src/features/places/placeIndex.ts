@@ -1,4 +1,5 @@
 import type { Place } from '@vencejo/core';
+import { distance as countEdits } from 'fastest-levenshtein';
 import type { GazetteerEntry } from './gazetteer';
 import { toSearchKey } from './searchKeys';
 
@@ -18,6 +19,8 @@ interface IndexedEntry extends GazetteerEntry {
 
 const MAX_MATCH_COUNT = 10;
 const BUCKET_PREFIX_LENGTH = 2;
+/** One edit turns a shorter query into too many unrelated names. */
+const MIN_FUZZY_QUERY_LENGTH = 5;
 
 /** Articles and prepositions, which people omit, reorder or write in another official language. */
 const STOP_WORDS = new Set(
@@ -57,6 +60,12 @@ function matchesEveryWord({ nameWords, qualifierWords }: IndexedEntry, words: st
   );
 }
 
+function matchesWithOneEdit({ keys }: IndexedEntry, queryKey: string): boolean {
+  return (
+    queryKey.length >= MIN_FUZZY_QUERY_LENGTH && keys.some(key => countEdits(key, queryKey) === 1)
+  );
+}
+
 /** Ranks whole names first, then starts of names, then words in any order; each by population. */
 export function createPlaceIndex(entries: GazetteerEntry[]): PlaceIndex {
   const buckets = buildBuckets(entries);
@@ -64,14 +73,20 @@ export function createPlaceIndex(entries: GazetteerEntry[]): PlaceIndex {
     const queryKey = toSearchKey(query);
     const words = listSignificantWords(queryKey);
     const prefixes = new Set(words.map(word => word.slice(0, BUCKET_PREFIX_LENGTH)));
-    const wordMatches = [...prefixes]
-      .flatMap(prefix => buckets.get(prefix)?.filter(entry => matchesEveryWord(entry, words)) ?? [])
-      .sort((first, second) => second.population - first.population);
+    const findEntries = (predicate: (entry: IndexedEntry) => boolean): IndexedEntry[] =>
+      [...prefixes]
+        .flatMap(prefix => buckets.get(prefix)?.filter(predicate) ?? [])
+        .sort((first, second) => second.population - first.population);
+    const wordMatches = findEntries(entry => matchesEveryWord(entry, words));
     const prefixMatches = wordMatches.filter(({ keys }) =>
       keys.some(key => key.startsWith(queryKey)),
     );
     const exactMatches = prefixMatches.filter(({ keys }) => keys.includes(queryKey));
-    const matches = [...new Set([...exactMatches, ...prefixMatches, ...wordMatches])];
+    const fuzzyMatches =
+      wordMatches.length > 0 ? [] : findEntries(entry => matchesWithOneEdit(entry, queryKey));
+    const matches = [
+      ...new Set([...exactMatches, ...prefixMatches, ...wordMatches, ...fuzzyMatches]),
+    ];
     return {
       places: matches.slice(0, MAX_MATCH_COUNT).map(({ place }) => place),
       hasNameMatch: prefixMatches.length > 0,
