@@ -71,7 +71,6 @@ describe('GET /places', () => {
     ['l’hospitalet', "L'Hospitalet de Llobregat"],
     ['bar', 'Barcelona'],
     ['Mora', 'Mora'],
-    ['Figueras', 'Figueres'],
     ['Valladoliz', 'Valladolid'],
     ['Sta. Cruz de Tenerife', 'Santa Cruz de Tenerife'],
     ['Getxo, Vizcaya', 'Getxo'],
@@ -81,6 +80,11 @@ describe('GET /places', () => {
     ['aeropuerto de Barajas', 'Adolfo Suárez Madrid–Barajas Airport'],
   ])('ranks %j first as %s', async (query, expectedName) => {
     expect((await searchPlaces(query)).places[0]?.name).toBe(expectedName);
+  });
+
+  it('lists a larger town with a similar name after an exact match', async () => {
+    const { places } = await searchPlaces('Figueras');
+    expect(places.map(place => place.name)).toEqual(['Figueras', 'Figueres']);
   });
 
   it('distinguishes towns of the same name by province', async () => {

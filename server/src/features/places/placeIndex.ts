@@ -82,8 +82,11 @@ export function createPlaceIndex(entries: GazetteerEntry[]): PlaceIndex {
       keys.some(key => key.startsWith(queryKey)),
     );
     const exactMatches = prefixMatches.filter(({ keys }) => keys.includes(queryKey));
-    const fuzzyMatches =
-      wordMatches.length > 0 ? [] : findEntries(entry => matchesWithOneEdit(entry, queryKey));
+    // A small village's exact name must not hide a large town that is spelt almost the same.
+    const maxPopulation = wordMatches[0]?.population ?? -1;
+    const fuzzyMatches = findEntries(
+      entry => entry.population > maxPopulation && matchesWithOneEdit(entry, queryKey),
+    );
     const matches = [
       ...new Set([...exactMatches, ...prefixMatches, ...wordMatches, ...fuzzyMatches]),
     ];
