@@ -3,7 +3,7 @@ import type { Flight } from '@vencejo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../feedback';
-import { useDiscardGuard } from '../../../hooks';
+import { useDiscardGuard, useSettledValue } from '../../../hooks';
 import { useRecord, useUser } from '../../../store';
 import { useBriefing } from '../../briefing';
 import type { Briefing } from '../../briefing';
@@ -11,7 +11,6 @@ import { useLimitGate } from '../../plans';
 import { useAutosave } from './useAutosave';
 import { useFlightEditor } from './useFlightEditor';
 import type { FlightEditor } from './useFlightEditor';
-import { useSettledValue } from './useSettledValue';
 
 const AIRSPACE_INPUT_FIELDS = ['maxHeightM', 'plannedStart', 'durationMin'] as const;
 
