@@ -16,6 +16,7 @@ import type { SampleAccount } from './accounts';
 import { SAMPLE_HISTORIES, SAMPLE_JOBS } from './sampleData';
 import { surveyJob } from './sampleFlight';
 import { seedHistory } from './seedHistory';
+import { seedTeam } from './seedTeam';
 
 const TEAM_NAME = 'Altavista Drones';
 
@@ -95,5 +96,6 @@ export async function seedDatabase(context: AppContext, apiUrl: string): Promise
   await seedAccount(context, apiUrl, 'pro');
   const owner = await seedAccount(context, apiUrl, 'owner');
   await context.db.update(teams).set({ name: TEAM_NAME }).where(eq(teams.ownerId, owner.user.id));
-  await seedAccount(context, apiUrl, 'member', owner.user.teamId);
+  const member = await seedAccount(context, apiUrl, 'member', owner.user.teamId);
+  await seedTeam(context, owner.user.id, member.user.id);
 }

@@ -134,6 +134,6 @@ export const SAMPLE_HISTORIES: Record<keyof typeof SAMPLE_ACCOUNTS, SampleHistor
     drones: [{ ...MINI, serial: '1581F6Z9C25BC0056230' }],
     credentials: [A1_A3],
     flownCount: 12,
-    upcomingCount: 2,
+    upcomingCount: 3,
   },
 };

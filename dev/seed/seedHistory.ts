@@ -17,7 +17,7 @@ import type { SampleHistory } from './sampleData';
 import { computeCheckFields } from './sampleFlight';
 import type { SurveyedJob } from './sampleFlight';
 
-const HISTORY_DAYS = 120;
+export const HISTORY_DAYS = 120;
 const CREDENTIAL_VALIDITY_DAYS = 5 * 365;
 const START_TIMES = ['11:00', '10:15', '12:30', '15:45'];
 const DURATIONS_MIN = [30, 20, 45, 25, 60];
@@ -32,7 +32,7 @@ function pickCyclically<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
-function getRelativeDate(dayOffset: number): string {
+export function getRelativeDate(dayOffset: number): string {
   return addDays(getLocalDate(Date.now(), MADRID_TIME_ZONE), dayOffset);
 }
 
@@ -66,6 +66,7 @@ function buildFlight(
     teamId: user.teamId,
     briefingSnapshot: { drone: [], paperwork: [] },
     status: getSubmittedStatus(user),
+    planVersion: user.role === 'pilot' ? 1 : 0,
   };
 }
 

@@ -48,6 +48,8 @@ const receivedInviteSchema = z.object({
   teamName: z.string(),
   ownerEmail: z.string(),
   expiresAt: instantSchema,
+  /** Why the invite cannot be accepted at present. */
+  blocker: z.enum(['in_other_team', 'owns_other_team', 'invite_team_lapsed']).nullable(),
 });
 export type ReceivedInvite = z.output<typeof receivedInviteSchema>;
 export const receivedInvitesSchema = z.object({ invites: z.array(receivedInviteSchema) });

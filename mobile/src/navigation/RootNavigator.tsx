@@ -13,7 +13,7 @@ import { useReminderScheduling } from '../features/reminders';
 import { i18n } from '../i18n';
 import { ActiveAccountContext, useSessionManager, useSessionState } from '../session';
 import type { ActiveAccount } from '../session/SessionManager';
-import { useProfile } from '../store';
+import { useProfile, useTeamStorageCleanup } from '../store';
 import { useAutoSync } from '../sync/useAutoSync';
 import { SignedInStack, SignedOutStack } from './stacks';
 import type { RootStackParams } from './types';
@@ -25,6 +25,7 @@ function AccountNavigator(): ReactNode {
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
   useReminderScheduling();
   usePlanActivation();
+  useTeamStorageCleanup();
   useDeepLinks(navigation);
   return (
     <NavigationContainer ref={navigation}>

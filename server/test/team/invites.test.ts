@@ -149,6 +149,15 @@ test.each([
   expect((await acceptInvite(invitee, inviteId)).body.error.code).toBe(expectedCode);
 });
 
+test('a received invite states what blocks accepting it', async () => {
+  const { owner } = await createTestTeam(server);
+  const { pilot } = await createTestTeam(server);
+  await postInvite(owner, pilot.user.email).expect(204);
+  expect((await pilot.api.get('/invites')).body.invites).toMatchObject([
+    { blocker: 'in_other_team' },
+  ]);
+});
+
 test('an owner with no members exchanges their team for the inviting one', async () => {
   const { owner, teamId } = await createTestTeam(server);
   const invitee = await createSoleOwner();

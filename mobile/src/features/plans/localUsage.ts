@@ -6,8 +6,10 @@ import type { RecordStore } from '../../store/RecordStore';
 
 /** A submission counts even if a later queued change cancels the flight, as it does on the server. */
 function hasQueuedSubmission(entry: RecordEntry): boolean {
+  const serverFields = getServerFields(entry);
   return (
-    !isCountedStatus(getServerFields(entry)?.status) &&
+    !isCountedStatus(serverFields?.status) &&
+    !serverFields?.planVersion &&
     entry.queue.some(change => isCountedStatus(change.fields.status))
   );
 }

@@ -104,7 +104,6 @@ export const fleet = {
   },
   detail: {
     flownTime: 'Time flown',
-    partialFlownTime: 'This counts only your flights. Your team’s admins see the drone’s total.',
     lastMaintenance: 'Last maintenance',
     tabs: { maintenance: 'Maintenance', details: 'Details and rules' },
     historyPdf: 'History PDF',

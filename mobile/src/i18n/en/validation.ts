@@ -17,6 +17,7 @@ export const validation = {
   openCategoryHeight: 'The Open category allows at most 120 m (394 ft).',
   droneRequired: 'Choose a drone.',
   futureDate: 'This date cannot be in the future.',
+  rejectionReasonRequired: 'Tell the pilot why, so that they can fix the plan.',
   endBeforeStart: 'The end cannot be before the start.',
   expiryBeforeIssue: 'The expiry cannot be before the issue date.',
 };

@@ -106,8 +106,6 @@ export const fleet: typeof english = {
   },
   detail: {
     flownTime: 'Tiempo de vuelo',
-    partialFlownTime:
-      'Solo cuenta tus vuelos. Los administradores del equipo ven el total del dron.',
     lastMaintenance: 'Último trabajo',
     tabs: { maintenance: 'Mantenimiento', details: 'Datos y normas' },
     historyPdf: 'Historial en PDF',

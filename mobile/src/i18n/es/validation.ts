@@ -18,6 +18,7 @@ export const validation: typeof english = {
   openCategoryHeight: 'La categoría abierta permite 120 m (394 ft) como máximo.',
   droneRequired: 'Elige un dron.',
   futureDate: 'Esta fecha no puede ser futura.',
+  rejectionReasonRequired: 'Dile al piloto el motivo, para que pueda corregir el plan.',
   endBeforeStart: 'El final no puede ser anterior al inicio.',
   expiryBeforeIssue: 'La caducidad no puede ser anterior a la expedición.',
 };

@@ -2,18 +2,27 @@ import type { ReceivedInvite, User } from '@vencejo/core';
 import { and, eq, gt, or } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import type { Transaction } from '../../db/client';
+import type { Queryable, Transaction } from '../../db/client';
 import { invites } from '../../db/schema/invites';
 import { teams, users } from '../../db/schema/users';
 import { HttpError } from '../../http/errors';
 import { lockAccount } from '../account/lockAccount';
-import type { LockedAccount } from '../plans/limits';
 import { deleteTeam, listMembers, recordMemberActivity } from './members';
 import { enforceTeamPlan, loadTeam } from './teamScope';
 import type { TeamScope } from './teamScope';
 
 function matchOpenInvites(email: string, now: Date): SQL | undefined {
   return and(eq(invites.email, email), eq(invites.status, 'pending'), gt(invites.expiresAt, now));
+}
+
+/** A user can join a team if they have none, or own one with no other member. */
+async function findMembershipBlocker(
+  db: Queryable,
+  user: User,
+): Promise<ReceivedInvite['blocker']> {
+  if (user.teamId === null) return null;
+  if (user.role !== 'owner') return 'in_other_team';
+  return (await listMembers(db, user.teamId)).length > 1 ? 'owns_other_team' : null;
 }
 
 export async function listReceivedInvites(
@@ -25,6 +34,7 @@ export async function listReceivedInvites(
       id: invites.id,
       teamName: teams.name,
       ownerEmail: users.email,
+      ownerPlan: users.plan,
       expiresAt: invites.expiresAt,
     })
     .from(invites)
@@ -32,7 +42,12 @@ export async function listReceivedInvites(
     .innerJoin(users, eq(users.id, teams.ownerId))
     .where(matchOpenInvites(user.email, getNow()))
     .orderBy(invites.expiresAt);
-  return rows.map(row => ({ ...row, expiresAt: row.expiresAt.toISOString() }));
+  const blocker = await findMembershipBlocker(db, user);
+  return rows.map(({ ownerPlan, expiresAt, ...invite }) => ({
+    ...invite,
+    expiresAt: expiresAt.toISOString(),
+    blocker: ownerPlan === 'business' ? blocker : 'invite_team_lapsed',
+  }));
 }
 
 /** Locks in id order, or two owners who accept each other's invites would deadlock. */
@@ -53,22 +68,13 @@ async function lockInvitingAndOwnedTeams(
     .for('no key update');
 }
 
-/** Only a team whose sole member is the user gives way to another. */
-async function closeCurrentTeam(account: LockedAccount): Promise<void> {
-  const { transaction, user } = account;
-  if (user.role !== 'owner')
-    throw new HttpError(409, 'in_other_team', 'The caller must first leave their current team');
-  const team = await loadTeam(transaction, user.teamId);
-  if ((await listMembers(transaction, team.id)).length > 1)
-    throw new HttpError(409, 'owns_other_team', 'The caller owns a team that has other members');
-  await deleteTeam({ ...account, team });
-}
-
 /** Takes the seat that the invite held while it was pending. */
 async function joinTeam(scope: TeamScope): Promise<void> {
   const { transaction, user, team } = scope;
   await enforceTeamPlan(scope, 1);
-  if (user.teamId !== null) await closeCurrentTeam(scope);
+  const blocker = await findMembershipBlocker(transaction, user);
+  if (blocker) throw new HttpError(409, blocker, `The caller belongs to team ${user.teamId}`);
+  if (user.teamId) await deleteTeam({ ...scope, team: await loadTeam(transaction, user.teamId) });
   await transaction
     .update(users)
     .set({ teamId: team.id, role: 'pilot' })

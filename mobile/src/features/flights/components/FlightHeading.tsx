@@ -4,9 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Row, Stack, Text } from '../../../components/ui';
 import { describeSiteTime, useFormatter } from '../../../i18n';
 import { RecordSyncNotice } from '../../sync';
+import { ApprovalNotice, ReviewPrompt } from './ApprovalNotice';
 import { FlightStatusBadge } from './FlightStatusBadge';
 
-export function FlightHeading({ flight }: { flight: Flight }): ReactNode {
+interface FlightHeadingProps {
+  flight: Flight;
+  /** True on the approval screen, which needs no link to itself. */
+  isUnderReview?: boolean;
+}
+
+export function FlightHeading({ flight, isUnderReview }: FlightHeadingProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
@@ -21,6 +28,8 @@ export function FlightHeading({ flight }: { flight: Flight }): ReactNode {
         </Row>
       </Stack>
       <RecordSyncNotice recordId={flight.id} />
+      {!isUnderReview && <ReviewPrompt flight={flight} />}
+      <ApprovalNotice flight={flight} />
       {flight.flownWhile && (
         <Banner
           tone="warning"

@@ -78,7 +78,7 @@ export function PlanForm({
           error={errors.purpose}
           onChangeText={purpose => setFields({ purpose })}
         />
-        <PilotField flight={editedFlight} />
+        <PilotField flight={editedFlight} onChange={setFields} />
         <Stack>
           <ChipGroup
             label={t('flights.fields.urban')}

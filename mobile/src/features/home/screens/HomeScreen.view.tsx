@@ -23,6 +23,7 @@ import {
 import { ExpiringCredentialsSection } from '../../credentials';
 import { DueMaintenanceSection } from '../../fleet';
 import { NotificationsDeniedBanner } from '../../reminders';
+import { ReceivedInvites } from '../../team';
 import { UpcomingFlightCard } from '../components/UpcomingFlightCard';
 import { styles } from './HomeScreen.styles';
 
@@ -103,6 +104,7 @@ export function HomeView({
           />
         </Row>
       </Card>
+      <ReceivedInvites />
       <NotificationsDeniedBanner />
       <Section
         title={t('home.upcoming')}

@@ -15,7 +15,7 @@ interface LimitGate {
   /** Resolves to true if the plan has room for `amount` more, at once or after an upgrade. */
   ensureAllowance(limit: LimitId, amount?: number): Promise<boolean>;
   /** `ensureAllowance` for submitting `flight`. A flight that was already counted always passes. */
-  ensureFlightAllowance(flight: Pick<Flight, 'status'>): Promise<boolean>;
+  ensureFlightAllowance(flight: Flight): Promise<boolean>;
   /**
    * Runs a server call, and again after an upgrade if it fails with `plan_limit`. Resolves to null
    * if the pilot does not upgrade.
@@ -60,8 +60,9 @@ export function useLimitGate(): LimitGate {
     return (await offerUpgrade(limit, amount)) && hasAllowance(store, limit, amount);
   }
 
-  async function ensureFlightAllowance({ status }: Pick<Flight, 'status'>): Promise<boolean> {
-    return isCountedStatus(status) || ensureAllowance('flights');
+  async function ensureFlightAllowance({ status, planVersion }: Flight): Promise<boolean> {
+    // A draft with a plan version was counted when it was sent for approval.
+    return isCountedStatus(status) || planVersion > 0 || ensureAllowance('flights');
   }
 
   async function runWithinLimit<Result>(action: () => Promise<Result>): Promise<Result | null> {

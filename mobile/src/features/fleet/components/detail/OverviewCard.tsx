@@ -1,9 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Divider, FieldMessage, Row, Stack, Text } from '../../../../components/ui';
+import { Button, Card, Divider, Row, Stack, Text } from '../../../../components/ui';
 import { useFormatter } from '../../../../i18n';
-import { useUser } from '../../../../store';
 import type { DroneSummary } from '../../hooks/useDroneSummaries';
 import { DroneHeading } from '../DroneHeading';
 
@@ -31,7 +30,6 @@ export function OverviewCard({
 }: OverviewCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { role } = useUser();
   return (
     <Card>
       <DroneHeading drone={drone} />
@@ -46,9 +44,6 @@ export function OverviewCard({
           value={lastMaintenanceDate ? formatter.formatDate(lastMaintenanceDate) : t('common.none')}
         />
       </Row>
-      {drone.teamId !== null && role === 'pilot' && (
-        <FieldMessage hint={t('fleet.detail.partialFlownTime')} />
-      )}
       <Button
         compact
         variant="secondary"

@@ -1,0 +1,1 @@
+export { ReceivedInvites } from './components/ReceivedInvites';
