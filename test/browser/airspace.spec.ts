@@ -9,6 +9,7 @@ import {
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import { openFlightFromLogbook, signInWithFlight } from '../support/flights';
+import { PlannerDriver } from '../support/PlannerDriver';
 
 function getBanner(app: AppDriver) {
   return app.page.getByTestId('verdict-banner');
@@ -98,4 +99,16 @@ test('an aerodrome floor may apply until the ground elevation arrives', async ({
   await page.unrouteAll();
   await checkAgain.click();
   await expect(page.getByTestId('hits-above')).toContainText(SAMPLE_SITES.aerodromeRing.identifier);
+});
+
+test("a flight's stored ground is not used for a different area", async ({ app, page }) => {
+  await page.route(/\/api\/site/, route => route.abort());
+  await signInWithFlight(app, { site: { ground: { minM: 0, maxM: 0 } } });
+  const planner = new PlannerDriver(app);
+  await planner.openFlight();
+  await expect(planner.banner).toContainText('No published restriction found');
+
+  // Over ground at sea level, this zone's floor would be far above the flight.
+  await planner.goToCoordinates(SAMPLE_SITES.aerodromeRing.position);
+  await expect(planner.banner).toContainText(SAMPLE_SITES.aerodromeRing.identifier);
 });

@@ -18,7 +18,7 @@ import type { AirspaceFindings } from '../../mobile/src/features/airspace/airspa
 import { selectUpcomingFlights } from '../../mobile/src/features/airspace/cache/flightPrefetch';
 import { mergeLayerStates } from '../../mobile/src/features/airspace/cache/tileContent';
 import { listAreaTiles, listViewportTiles } from '../../mobile/src/features/airspace/cache/tiles';
-import { getContactUrl } from '../../mobile/src/features/airspace/contactUrl';
+import { describeContact, getContactUrl } from '../../mobile/src/features/airspace/contacts';
 
 const CHECKED_AT = '2027-07-14T09:00:00.000Z';
 const NOW_MS = Date.parse(CHECKED_AT);
@@ -152,4 +152,14 @@ test.each<[ZoneContact, string]>([
   [{ kind: 'link', value: 'vencejo://sign-in' }, 'https://vencejo://sign-in'],
 ])('the contact %j opens %s', (contact, expected) => {
   expect(getContactUrl(contact)).toBe(expected);
+});
+
+test.each([
+  ['https://example.test/', { title: 'example.test' }],
+  [
+    'https://example.test/a/Acuerdo-UAS.pdf?v=2',
+    { title: 'Acuerdo UAS.pdf', host: 'example.test' },
+  ],
+])('the link %s is shown as %j', (value, expected) => {
+  expect(describeContact({ kind: 'link', value })).toEqual(expected);
 });

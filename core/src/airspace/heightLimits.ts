@@ -4,7 +4,7 @@ import type { HitUncertainty } from '../records/zoneHit';
 import type { HeightReference, ZoneProperties } from './zone';
 
 /** The error allowed, either way, when a floor is compared with terrain elevation. */
-const ELEVATION_ERROR_M = 20;
+export const ELEVATION_ERROR_M = 20;
 /** Spain's highest ground is 3,718 m. */
 const UNREACHABLE_FLOOR_M = 4000;
 

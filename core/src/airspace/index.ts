@@ -1,4 +1,5 @@
 export * from './checkAirspace';
+export { ELEVATION_ERROR_M } from './heightLimits';
 export * from './hits';
 export * from './layerStates';
 export * from './notamProbe';

@@ -30,3 +30,9 @@ export function ageLayerStates(layers: LayerStates, nowMs: number): LayerStates 
 export function listLayerGaps(layers: LayerStates): LayerId[] {
   return LAYER_IDS.filter(layer => layers[layer]?.status !== 'fresh');
 }
+
+/** Each credit once. A layer with two sources has one attribution that contains both of theirs. */
+export function listAttributions(layers: LayerStates): string[] {
+  const texts = [...new Set(Object.values(layers).flatMap(state => state.attribution ?? []))];
+  return texts.filter(text => !texts.some(other => other !== text && other.includes(text)));
+}

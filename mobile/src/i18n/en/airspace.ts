@@ -105,7 +105,7 @@ export const airspace = {
     seaLevel: '{{height}} above sea level',
     aerodrome: '{{height}} above the aerodrome',
   },
-  floorOverGround: 'Its floor is about {{height}} above the highest ground in your area.',
+  floorOverGround: 'Its floor is {{height}} (±{{error}}) above the highest ground in your area.',
   floorAtGround: 'The ground in your area rises to its floor.',
   referenceEstimated: 'The aerodrome’s elevation is an estimate.',
   upperLimitWarning: 'This zone’s upper limit is lower than your maximum height.',

@@ -110,7 +110,7 @@ export const airspace: typeof english = {
     seaLevel: '{{height}} sobre el nivel del mar',
     aerodrome: '{{height}} sobre el aeródromo',
   },
-  floorOverGround: 'Empieza a unos {{height}} sobre el punto más alto de tu área.',
+  floorOverGround: 'Empieza a {{height}} (±{{error}}) sobre el punto más alto de tu área.',
   floorAtGround: 'El terreno de tu área alcanza su límite inferior.',
   referenceEstimated: 'La elevación del aeródromo es estimada.',
   upperLimitWarning: 'El límite superior de esta zona es inferior a tu altura máxima.',

@@ -1,3 +1,4 @@
+import { listAttributions } from '@vencejo/core';
 import type { LayerStates } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,10 +32,9 @@ export function DataTimestamp({ updatedAt, isStale }: DataTimestampProps): React
 
 /** The attributions that the server sent, and the guidance notice. */
 export function SourceNotice({ layers }: { layers: LayerStates }): ReactNode {
-  const attributions = new Set(Object.values(layers).flatMap(state => state.attribution ?? []));
   return (
     <Stack gap="sm">
-      {[...attributions].map(attribution => (
+      {listAttributions(layers).map(attribution => (
         <Text key={attribution} variant="caption" color="textSecondary">
           {attribution}
         </Text>

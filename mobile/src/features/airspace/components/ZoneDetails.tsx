@@ -1,3 +1,4 @@
+import { ELEVATION_ERROR_M } from '@vencejo/core';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -36,7 +37,10 @@ function describeFloorOverGround(zone: ZoneSummary, formatter: Formatter): strin
   if (!lowerM || lowerReference === 'ground' || floorHeightM === null) return null;
   const floor =
     floorHeightM > 0
-      ? i18n.t('airspace.floorOverGround', { height: formatter.formatHeight(floorHeightM) })
+      ? i18n.t('airspace.floorOverGround', {
+          height: formatter.formatHeight(floorHeightM),
+          error: formatter.formatHeight(ELEVATION_ERROR_M),
+        })
       : i18n.t('airspace.floorAtGround');
   return isReferenceEstimated ? `${floor} ${i18n.t('airspace.referenceEstimated')}` : floor;
 }
