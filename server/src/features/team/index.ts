@@ -3,12 +3,19 @@ import { loadUser } from '../account/loadUser';
 import type { ServerFeature } from '../feature';
 import { deleteTeamData } from './accountDeletion';
 import { approvalHandler } from './approvalHandler';
+import { parentWriteHandler } from './parentWriteHandler';
 import { createTeamRouter } from './routes';
 
 export function createTeamFeature(context: AppContext): ServerFeature {
   return {
     router: createTeamRouter(context),
-    recordHandlers: { flight: approvalHandler },
+    recordHandlers: {
+      flight: approvalHandler,
+      checklistRun: parentWriteHandler,
+      permitApplication: parentWriteHandler,
+      maintenanceLog: parentWriteHandler,
+      maintenanceAction: parentWriteHandler,
+    },
     async deleteUserData(transaction, { id }) {
       const user = await loadUser(transaction, id);
       await deleteTeamData({ transaction, user, now: context.getNow() });
