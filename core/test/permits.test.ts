@@ -20,7 +20,14 @@ const flight = addId(buildFlightFields({ plannedStart: '2027-01-12T10:00:00Z' })
 
 function deriveDetails(overrides: Partial<NoticeSources>) {
   const profile = addId(profileSchema.parse({ name: 'Ana Ruiz' }));
-  return deriveNoticeDetails({ flight, drone: undefined, profile, credentials: [], ...overrides });
+  return deriveNoticeDetails({
+    flight,
+    drone: undefined,
+    profile,
+    email: '',
+    credentials: [],
+    ...overrides,
+  });
 }
 
 describe('deriveNoticeDetails', () => {

@@ -7,8 +7,9 @@ import type { CircleArea, Credential, Drone, Flight, Profile } from '../records'
 export interface NoticeSources {
   flight: Flight;
   drone: Drone | undefined;
-  /** The account that files the notice, and its credentials. */
+  /** The account that files the notice, with its address and credentials. */
   profile: Profile;
+  email: string;
   credentials: readonly Credential[];
 }
 

@@ -39,3 +39,8 @@ export const dateSchema = z.iso.date();
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite(instant => new Date(instant).toISOString());
+
+/** A calendar date no later than `today`. Only forms use it, because phones' clocks differ. */
+export function createPastDateSchema(today: string): typeof dateSchema {
+  return dateSchema.refine(date => date <= today, 'futureDate');
+}

@@ -14,8 +14,10 @@ import { MaintenanceActionFormScreen } from '../features/fleet/screens/Maintenan
 import { MaintenanceLogFormScreen } from '../features/fleet/screens/MaintenanceLogFormScreen';
 import { FlightDetailsScreen } from '../features/flights/screens/FlightDetailsScreen';
 import { FlightLogScreen } from '../features/flights/screens/FlightLogScreen';
+import { IncidentDetailScreen } from '../features/incidents/screens/IncidentDetailScreen';
 import { IncidentFormScreen } from '../features/incidents/screens/IncidentFormScreen';
 import { IncidentsScreen } from '../features/incidents/screens/IncidentsScreen';
+import { PermitDetailScreen } from '../features/permits/screens/PermitDetailScreen';
 import { PermitWizardScreen } from '../features/permits/screens/PermitWizardScreen';
 import { PermitsScreen } from '../features/permits/screens/PermitsScreen';
 import { PlannerScreen } from '../features/planner/screens/PlannerScreen';
@@ -71,7 +73,9 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="AttachmentViewer" component={AttachmentViewerScreen} />
       <Stack.Screen name="Permits" component={PermitsScreen} />
       <Stack.Screen name="PermitWizard" component={PermitWizardScreen} />
+      <Stack.Screen name="PermitDetail" component={PermitDetailScreen} />
       <Stack.Screen name="Incidents" component={IncidentsScreen} />
+      <Stack.Screen name="IncidentDetail" component={IncidentDetailScreen} />
       <Stack.Screen name="IncidentForm" component={IncidentFormScreen} />
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="FlightApproval" component={FlightApprovalScreen} />

@@ -35,7 +35,9 @@ export type RootStackParams = {
 
   Permits: undefined;
   PermitWizard: { flightId?: string } | undefined;
+  PermitDetail: { permitId: string };
   Incidents: undefined;
+  IncidentDetail: { incidentId: string };
   IncidentForm: { incidentId?: string; flightId?: string } | undefined;
   Reports: { kind?: ReportKind; flightId?: string; droneId?: string } | undefined;
 

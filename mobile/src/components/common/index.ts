@@ -1,5 +1,6 @@
 export * from './CardList';
 export * from './ErrorBoundary';
+export * from './FlightPickerSheet';
 export * from './GuidanceNotice';
 export * from './Header';
 export * from './Logo';

@@ -44,6 +44,9 @@ export function describeText(name: string, text: string): string {
     ...i18n.t('checklists.phases', { returnObjects: true }),
     ...i18n.t('credentials.types', { returnObjects: true }),
     ...i18n.t('fleet.logs.kinds', { returnObjects: true }),
+    ...i18n.t('permits.statuses', { returnObjects: true }),
+    ...i18n.t('incidents.types', { returnObjects: true }),
+    ...i18n.t('incidents.severities', { returnObjects: true }),
     ...i18n.t('sync.options', { returnObjects: true }),
   };
   return labels[text] ?? text;

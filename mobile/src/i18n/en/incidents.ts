@@ -1,1 +1,57 @@
-export const incidents = {};
+export const incidents = {
+  title: 'Incidents',
+  detailTitle: 'Incident',
+  editTitle: 'Edit incident',
+  count_one: '{{count}} incident',
+  count_other: '{{count}} incidents',
+  empty: {
+    title: 'No incidents',
+    hint: 'Record a flyaway, a collision or a near miss while it is fresh, with or without signal.',
+  },
+  fields: {
+    date: 'Date',
+    type: 'Type',
+    severity: 'Severity',
+    description: 'Description',
+    flights: 'Linked flights',
+    photos: 'Photos',
+  },
+  descriptionHint: 'What happened and when, any harm or damage, and what you did.',
+  types: {
+    flyaway: 'Flyaway',
+    collision: 'Collision',
+    injury: 'Injury',
+    lost_link: 'Lost link',
+    airspace: 'Airspace',
+    other: 'Other',
+  },
+  severities: { low: 'Low', medium: 'Medium', high: 'High', critical: 'Critical' },
+  severityBadge: 'Severity: {{severity}}',
+  linkFlights: 'Link flights',
+  unlink: 'Unlink {{title}}',
+  missingFlights_one: '{{count}} deleted or unavailable flight',
+  missingFlights_other: '{{count}} deleted or unavailable flights',
+  readOnly: 'A team mate recorded this incident. Only they can change it.',
+  occurrence: {
+    title: 'You may have to report this to AESA within 72 hours',
+    message:
+      'It is compulsory after a death or serious injury, or if a crewed aircraft was involved. Accidents and serious incidents also go to CIAIAC at once. Vencejo notifies nobody.',
+    open: 'Open the reporting portal',
+  },
+  export: {
+    history: 'Export history',
+    hint: 'The PDF includes linked flights and photos. It does not count as one of your plan’s reports.',
+    targets: { email: 'E-mail', whatsapp: 'WhatsApp', sheet: 'Other apps' },
+    kindName_one: 'Incident report',
+    kindName_other: 'Incident history',
+    omittedTitle_one: '{{count}} attachment will be left out',
+    omittedTitle_other: '{{count}} attachments will be left out',
+    omittedMessage:
+      'The PDF only names documents, HEIC images, photos that could not be downloaded and those that would make it too large to send.',
+    omittedNames: 'Attached to the record but not shown here: {{names}}',
+    confirm: 'Export anyway',
+  },
+  delete: 'Delete incident',
+  deleteTitle: 'Delete this incident?',
+  deleteMessage: 'Its photos are deleted too. This cannot be undone.',
+};

@@ -1,1 +1,121 @@
-export const permits = {};
+export const permits = {
+  noticeTitle: 'Urban flight notice',
+  add: 'Prepare a new notice',
+  empty: {
+    title: 'No notices yet',
+    hint: 'To fly in a town or over a gathering, notify the Interior Ministry five calendar days ahead. Vencejo prepares the details.',
+  },
+  noFlights: {
+    title: 'No upcoming flights',
+    hint: 'Plan the flight first. Its area, time and drone fill in the notice.',
+  },
+  statuses: {
+    draft: 'Draft',
+    ready: 'Ready to sign',
+    submitted: 'Submitted',
+    granted: 'Granted',
+    refused: 'Refused',
+  },
+  statusHint:
+    'A notice needs no approval, but the authority may limit or forbid the flight. Record any answer here.',
+  deadline: 'Last day to file: {{date}}',
+  steps: {
+    flight: {
+      title: 'Which flight is it for?',
+      hint: 'The Interior Ministry needs the notice five calendar days ahead.',
+    },
+    review: {
+      title: 'Check the details',
+      hint: 'They come from your profile, the flight and its drone.',
+    },
+    copy: {
+      title: 'Copy them into the form',
+      hint: 'They follow the official form’s order and Spanish labels.',
+    },
+    sign: { title: 'Sign on a computer', hint: 'The digital signature is completed there.' },
+    record: {
+      title: 'Record the submission',
+      hint: 'Do this once you have the Ministry’s receipt.',
+    },
+  },
+  sections: {
+    operator: 'Operator',
+    pilot: 'Pilot',
+    operation: 'Operation',
+    area: 'Area',
+    aircraft: 'Aircraft',
+    observer: 'Observer',
+  },
+  fields: {
+    operatorName: 'Name or company',
+    phone: 'Phone',
+    email: 'E-mail',
+    operatorNumber: 'Operator number',
+    pilotName: 'Full name',
+    certificate: 'Certificate',
+    insuranceExpiry: 'Insured until',
+    activity: 'Purpose',
+    date: 'Date',
+    municipality: 'Municipality',
+    province: 'Province',
+    region: 'Region',
+    startTime: 'Local start time',
+    endDate: 'End date',
+    endTime: 'Local end time',
+    duration: 'Duration',
+    coordinates: 'Centre',
+    radius: 'Radius around the whole area',
+    height: 'Height',
+    manufacturer: 'Manufacturer',
+    model: 'Model',
+    serial: 'Serial number',
+    registrationMark: 'Registration mark',
+    mass: 'Take-off mass',
+  },
+  otherItems: {
+    operator:
+      'The form also asks for: DNI, NIF, NIE or CIF, postal address and how to be notified.',
+    pilot:
+      'The form also asks for: identity document, postal address, practical self-training, insurer and policy number.',
+    area: 'The form also asks for: the area drawn on its map, the populated zone, the route, and the take-off and emergency landing areas.',
+    aircraft:
+      'The form also asks for: airframe type, endurance, autopilot, control frequencies, colour, lights, payload, VHF radio, Mode S, emergency equipment and forward-view device.',
+    observer: 'If you have one, the form asks for their name, identity document and address.',
+  },
+  missingValue: 'Not in your records',
+  alreadyFiled: 'You have already filed a notice for this flight as it now stands.',
+  exempt:
+    'This drone needs no operator registration in this category, so the notice is not compulsory unless you must register for another reason.',
+  teamOperator:
+    'The operator’s details are those of your profile. If your team is the operator, enter the team’s in the form.',
+  changedSinceCopy:
+    'The flight has changed since you copied its details. Copy them again before you file.',
+  offlineHint: 'Connect to pre-fill the form. You can record a reference now.',
+  openFlight: 'Open flight',
+  openSite: 'Open official site',
+  copySummary: 'Copy the summary',
+  copyField: 'Copy {{label}}',
+  copied: 'Copied',
+  mailSummary: 'E-mail me the summary',
+  mailHint: 'The details, the link and these steps go to {{email}}.',
+  mailSent: 'Summary sent to {{email}}',
+  signing: {
+    prepare: 'Install AutoFirma and have your digital certificate or DNIe ready.',
+    signIn: 'Open the official site and sign in through Cl@ve with that certificate.',
+    fill: 'Choose “Alta comunicación” and enter the details. Each day and drone is one “actividad”.',
+    sign: 'Press “Firmar y presentar”, then “Firmar y enviar” and “Firma con certificado local”.',
+    keep: 'Save the receipt and take it with you to the flight.',
+  },
+  guidance:
+    'For guidance only: the official site may have changed. Check also with the town hall and, in Catalonia and the Basque Country, the regional police.',
+  finishLater: 'Finish later',
+  recordReference: 'I have already filed it',
+  reviewAgain: 'See the details again',
+  reference: 'Reference number',
+  referenceHint: 'It is on the receipt, and usually starts with REGAGE.',
+  filedOn: 'Date filed',
+  markSubmitted: 'Mark as submitted',
+  delete: 'Delete notice',
+  deleteTitle: 'Delete this notice?',
+  deleteMessage: 'It is removed from Vencejo only. Anything filed with the Ministry still stands.',
+};

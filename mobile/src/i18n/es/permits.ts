@@ -1,3 +1,114 @@
 import type { permits as english } from '../en/permits';
 
-export const permits: typeof english = {};
+export const permits: typeof english = {
+  noticeTitle: 'Comunicación a Interior',
+  add: 'Nueva comunicación',
+  empty: {
+    title: 'Aún no hay comunicaciones',
+    hint: 'Para volar en entorno urbano o sobre concentraciones de personas, comunícalo a Interior con cinco días naturales de antelación. Vencejo te prepara los datos.',
+  },
+  noFlights: {
+    title: 'No hay vuelos próximos',
+    hint: 'Planifica primero el vuelo. Su zona, su hora y su dron rellenan la comunicación.',
+  },
+  statuses: {
+    draft: 'Borrador',
+    ready: 'Lista para firmar',
+    submitted: 'Presentada',
+    granted: 'Concedida',
+    refused: 'Denegada',
+  },
+  statusHint:
+    'La comunicación no necesita aprobación, pero la autoridad puede limitar o prohibir el vuelo. Anota aquí su respuesta, si la hay.',
+  deadline: 'Último día de plazo: {{date}}',
+  steps: {
+    flight: {
+      title: '¿Para qué vuelo es?',
+      hint: 'Interior necesita la comunicación con cinco días naturales de antelación.',
+    },
+    review: { title: 'Revisa los datos', hint: 'Salen de tu perfil, del vuelo y de su dron.' },
+    copy: { title: 'Cópialos al formulario', hint: 'Siguen el orden del formulario oficial.' },
+    sign: { title: 'Firma en un ordenador', hint: 'La firma digital se completa allí.' },
+    record: { title: 'Anota la presentación', hint: 'Hazlo cuando tengas el justificante.' },
+  },
+  sections: {
+    operator: 'Operador',
+    pilot: 'Piloto',
+    operation: 'Operación',
+    area: 'Zona de vuelo',
+    aircraft: 'Aeronave',
+    observer: 'Observador',
+  },
+  fields: {
+    operatorName: 'Nombre o razón social',
+    phone: 'Teléfono',
+    email: 'Correo electrónico',
+    operatorNumber: 'Número de registro',
+    pilotName: 'Nombre y apellidos',
+    certificate: 'Certificado de competencia',
+    insuranceExpiry: 'Validez de la póliza',
+    activity: 'Actividad',
+    date: 'Fecha',
+    municipality: 'Municipio',
+    province: 'Provincia',
+    region: 'Comunidad autónoma',
+    startTime: 'Hora local de inicio',
+    endDate: 'Fecha de fin',
+    endTime: 'Hora local de fin',
+    duration: 'Duración (min)',
+    coordinates: 'Coordenadas WGS-84',
+    radius: 'Radio (m)',
+    height: 'Altura (m)',
+    manufacturer: 'Fabricante',
+    model: 'Tipo y modelo',
+    serial: 'Número de serie',
+    registrationMark: 'Matrícula',
+    mass: 'MTOM (kg)',
+  },
+  otherItems: {
+    operator: 'El formulario pide además: DNI, NIF, NIE o CIF, domicilio y medio de notificación.',
+    pilot:
+      'El formulario pide además: documento de identidad, domicilio, formación autopráctica, aseguradora y número de póliza.',
+    area: 'El formulario pide además: la zona dibujada en su mapa, la zona de población, la ruta y las áreas de protección y de recuperación.',
+    aircraft:
+      'El formulario pide además: clase (rotor, ala fija…), autonomía, autopiloto, frecuencias de control, color, luces, carga de pago, VHF, modo S, equipo de emergencia y dispositivo de visión hacia delante.',
+    observer: 'Si lo hay, el formulario pide su nombre, su documento de identidad y su domicilio.',
+  },
+  missingValue: 'No consta en tus datos',
+  alreadyFiled: 'Ya has presentado una comunicación para este vuelo tal como está.',
+  exempt:
+    'Este dron no exige registro de operador en esta categoría, así que la comunicación no es obligatoria, salvo que debas registrarte por otro motivo.',
+  teamOperator:
+    'Los datos del operador son los de tu perfil. Si el operador es tu equipo, pon los suyos en el formulario.',
+  changedSinceCopy:
+    'El vuelo ha cambiado desde que copiaste sus datos. Cópialos de nuevo antes de presentarla.',
+  offlineHint: 'Conéctate para rellenar el formulario. El número de referencia puedes anotarlo ya.',
+  openFlight: 'Abrir el vuelo',
+  openSite: 'Abrir la sede oficial',
+  copySummary: 'Copiar el resumen',
+  copyField: 'Copiar {{label}}',
+  copied: 'Copiado',
+  mailSummary: 'Enviarme el resumen por correo',
+  mailHint: 'Los datos, el enlace y estos pasos se envían a {{email}}.',
+  mailSent: 'Resumen enviado a {{email}}',
+  signing: {
+    prepare: 'Instala AutoFirma y ten a mano tu certificado digital o tu DNIe.',
+    signIn: 'Abre la sede oficial e identifícate en Cl@ve con ese certificado.',
+    fill: 'Elige «Alta comunicación» e introduce los datos. Cada día y dron es una «actividad».',
+    sign: 'Pulsa «Firmar y presentar», y luego «Firmar y enviar» y «Firma con certificado local».',
+    keep: 'Guarda el justificante y llévalo el día del vuelo.',
+  },
+  guidance:
+    'Información orientativa: la sede puede haber cambiado. Consulta también al ayuntamiento y, en Cataluña y el País Vasco, a la policía autonómica.',
+  finishLater: 'Terminar más tarde',
+  recordReference: 'Ya la he presentado',
+  reviewAgain: 'Volver a ver los datos',
+  reference: 'Número de referencia',
+  referenceHint: 'Figura en el justificante y suele empezar por REGAGE.',
+  filedOn: 'Fecha de presentación',
+  markSubmitted: 'Marcar como presentada',
+  delete: 'Eliminar la comunicación',
+  deleteTitle: '¿Eliminar esta comunicación?',
+  deleteMessage:
+    'Solo se elimina de Vencejo. Lo que hayas presentado ante el Ministerio sigue vigente.',
+};

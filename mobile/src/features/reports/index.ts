@@ -1,0 +1,1 @@
+export { useIncidentExport } from './hooks/useIncidentExport';
