@@ -9,7 +9,7 @@ export type StoredCopy = Pick<
   'source' | 'updatedAt' | 'attribution' | 'extents'
 >;
 
-/** `danger` decides no layer's state: it only adds to the official zones in `aero`. */
+/** The source without which each layer is unavailable. */
 const SOURCE_BY_LAYER: Record<LayerId, AirspaceSource> = {
   geozones: 'aero',
   controlled: 'aero',
@@ -30,6 +30,14 @@ function getAttribution(layer: LayerId, copies: StoredCopy[]): string | null {
   return [...new Set(attributions)].join(' · ') || null;
 }
 
+/** The mirror adds danger areas to `geozones`, which is then as old as the older of the two copies. */
+function getUpdatedAt(layer: LayerId, copy: StoredCopy, copies: StoredCopy[]): Date {
+  const dangerCopy = copies.find(({ source }) => source === 'danger');
+  const isMirrored = copy.extents === null;
+  if (layer !== 'geozones' || !isMirrored || !dangerCopy) return copy.updatedAt;
+  return dangerCopy.updatedAt < copy.updatedAt ? dangerCopy.updatedAt : copy.updatedAt;
+}
+
 /** An imported copy must cover all of `bbox`, or the remainder would look unrestricted. */
 export function getLayerState(
   layer: LayerId,
@@ -41,7 +49,7 @@ export function getLayerState(
   const isCovered = copy?.extents?.some(extent => doesBboxContain(extent, bbox)) ?? true;
   const attribution = getAttribution(layer, copies);
   if (!copy || !isCovered) return { status: 'unavailable', updatedAt: null, attribution };
-  const updatedAt = copy.updatedAt.toISOString();
+  const updatedAt = getUpdatedAt(layer, copy, copies).toISOString();
   const status = getLayerStatus(layer, updatedAt, now.getTime());
   return { status, updatedAt, attribution };
 }
