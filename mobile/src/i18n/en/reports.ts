@@ -46,6 +46,8 @@ export const reports = {
     periodTime: 'Time flown in the period',
     cumulativeTime: 'Total time by the end of the period',
     totals: { drone: 'Time by drone', pilot: 'Time by pilot' },
+    unreadableTime:
+      'These figures leave out {{duration}} flown by other pilots, whose flights this account cannot see.',
     openActions: 'Pending maintenance',
     deadline: 'Deadline',
     noRecords: 'Nothing recorded.',

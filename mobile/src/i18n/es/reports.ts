@@ -51,6 +51,8 @@ export const reports: typeof english = {
     periodTime: 'Tiempo de vuelo en el periodo',
     cumulativeTime: 'Tiempo acumulado al final del periodo',
     totals: { drone: 'Tiempo por dron', pilot: 'Tiempo por piloto' },
+    unreadableTime:
+      'Estas cifras no incluyen {{duration}} de otros pilotos, cuyos vuelos no puede ver esta cuenta.',
     openActions: 'Mantenimiento pendiente',
     deadline: 'Plazo',
     noRecords: 'Sin registros.',

@@ -2,7 +2,7 @@ import { getDroneName, isDateInPeriod, selectFlightHistory } from '@vencejo/core
 import type { Drone, ReportPeriod } from '@vencejo/core';
 import { i18n } from '../../../i18n';
 import { describeClassMark, describeDeadline, formatFlightHours, formatMass } from '../../fleet';
-import { renderCaption, renderFacts, renderSection, renderTable, renderUserText } from './blocks';
+import { renderFacts, renderNotice, renderSection, renderTable, renderUserText } from './blocks';
 import { createDocument } from './createDocument';
 import type { DocumentContext, PrintableDocument } from './createDocument';
 import { renderFlightTable, renderIncidentsSection, renderTotalsSection } from './flightTables';
@@ -12,8 +12,8 @@ import { describePeriod, renderHistoryStatistics } from './scopeSummary';
 interface EquipmentReportOptions {
   drone: Drone;
   period: ReportPeriod;
-  /** The drone may have flights that this account cannot read. */
-  hasHiddenFlights: boolean;
+  /** The drone's time in flights that this account cannot read, on any date. */
+  unreadableMinutes: number;
 }
 
 function renderSpecification({ formatter }: DocumentContext, drone: Drone): Content {
@@ -92,7 +92,7 @@ function renderOpenActions({ store, formatter }: DocumentContext, drone: Drone):
 
 export function createEquipmentReport(
   context: DocumentContext,
-  { drone, period, hasHiddenFlights }: EquipmentReportOptions,
+  { drone, period, unreadableMinutes }: EquipmentReportOptions,
 ): PrintableDocument {
   const { store, formatter } = context;
   const history = selectFlightHistory(
@@ -105,7 +105,14 @@ export function createEquipmentReport(
     subtitle: describePeriod(period, formatter),
     body: [
       renderHistoryStatistics(history, formatter),
-      renderCaption(hasHiddenFlights && i18n.t('fleet.detail.partialFlownTime')),
+      unreadableMinutes > 0 &&
+        renderNotice(
+          'warning',
+          i18n.t('reports.document.unreadableTime', {
+            duration: formatter.formatDuration(unreadableMinutes),
+          }),
+          [],
+        ),
       renderSpecification(context, drone),
       renderMaintenanceLog(context, drone, period),
       renderOpenActions(context, drone),

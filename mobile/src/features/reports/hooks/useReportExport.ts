@@ -1,7 +1,7 @@
 import type { ReportKind } from '@vencejo/core';
 import { useRef } from 'react';
 import { useDevice } from '../../../device';
-import { useUser } from '../../../store';
+import { useUnreadableDroneMinutes } from '../../../store';
 import { useAirspaceCache } from '../../airspace';
 import { useLimitGate, useReportClaim } from '../../plans';
 import type { PrintableDocument } from '../documents/createDocument';
@@ -22,7 +22,7 @@ interface ReportExport {
 
 export function useReportExport(): ReportExport {
   const { createId } = useDevice();
-  const { role } = useUser();
+  const unreadable = useUnreadableDroneMinutes();
   const context = useDocumentContext();
   const airspaceCache = useAirspaceCache();
   const { ensureAllowance } = useLimitGate();
@@ -43,8 +43,8 @@ export function useReportExport(): ReportExport {
       case 'pilot':
         return createPilotReport(context, request.scope);
       case 'equipment': {
-        const hasHiddenFlights = role === 'pilot' && request.drone.teamId !== null;
-        return createEquipmentReport(context, { ...request, hasHiddenFlights });
+        const unreadableMinutes = unreadable?.minutesByDrone[request.drone.id] ?? 0;
+        return createEquipmentReport(context, { ...request, unreadableMinutes });
       }
     }
   }
