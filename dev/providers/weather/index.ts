@@ -7,11 +7,11 @@ import { buildForecastBody, elevationQuerySchema, forecastQuerySchema } from './
 import { buildKpForecastBody, buildKpOutlookBody } from './swpc';
 import { createTerrain } from './terrain';
 
-/** The server honours `max-age`, so a changed switch takes effect on its next request. */
-const disableCaching: RequestHandler = (_request, response, next) => {
-  response.set('Cache-Control', 'max-age=0');
-  next();
-};
+interface WeatherStandIn {
+  router: Router;
+  /** The server honours `max-age`, so at 0 a changed switch takes effect on its next request. */
+  maxAgeSeconds: number;
+}
 
 function createOpenMeteoHandler<Query>(
   querySchema: z.ZodType<Query>,
@@ -25,10 +25,15 @@ function createOpenMeteoHandler<Query>(
 }
 
 /** Speaks Open-Meteo's forecast and elevation protocols, and NOAA SWPC's Kp products. */
-export function createWeatherStandIn(switches: ProviderSwitches): { router: Router } {
+export function createWeatherStandIn(switches: ProviderSwitches): WeatherStandIn {
   const getElevationM = createTerrain();
   const getScenario = (): Scenario => ({ nowMs: Date.now(), isStorm: switches.isStorm });
   const router = Router();
+  const standIn = { router, maxAgeSeconds: 0 };
+  const setMaxAge: RequestHandler = (_request, response, next) => {
+    response.set('Cache-Control', `max-age=${standIn.maxAgeSeconds}`);
+    next();
+  };
   router.get(
     '/v1/elevation',
     createOpenMeteoHandler(elevationQuerySchema, points => ({
@@ -37,18 +42,14 @@ export function createWeatherStandIn(switches: ProviderSwitches): { router: Rout
   );
   router.get(
     '/v1/forecast',
-    disableCaching,
+    setMaxAge,
     createOpenMeteoHandler(forecastQuerySchema, query => buildForecastBody(query, getScenario())),
   );
-  router.get(
-    '/products/noaa-planetary-k-index-forecast.json',
-    disableCaching,
-    (_request, response) => {
-      response.json(buildKpForecastBody(getScenario()));
-    },
-  );
-  router.get('/text/27-day-outlook.txt', disableCaching, (_request, response) => {
+  router.get('/products/noaa-planetary-k-index-forecast.json', setMaxAge, (_request, response) => {
+    response.json(buildKpForecastBody(getScenario()));
+  });
+  router.get('/text/27-day-outlook.txt', setMaxAge, (_request, response) => {
     response.type('text').send(buildKpOutlookBody(getScenario()));
   });
-  return { router };
+  return standIn;
 }

@@ -42,3 +42,21 @@ export function createRateLimit(context: AppContext, options: RateLimitOptions):
     }
   };
 }
+
+/** Counts a user's uncached lookups, so that no one user can use up a provider's shared quota. */
+export function createProviderLimit(
+  context: AppContext,
+  provider: string,
+): (userId: string) => Promise<void> {
+  const limits = [
+    createRateLimit(context, { name: provider, maxCount: 120, windowSeconds: 60 }),
+    createRateLimit(context, {
+      name: `${provider}-daily`,
+      maxCount: 1000,
+      windowSeconds: 24 * 60 * 60,
+    }),
+  ];
+  return async userId => {
+    for (const countLookup of limits) await countLookup(userId);
+  };
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fetchJson } from './fetchJson';
+import { fetchJson } from './request';
 
 /** Leaves room for the tokens that a reasoning model spends before its answer. */
 const MAX_OUTPUT_TOKENS = 2000;

@@ -1,6 +1,6 @@
 import type { LonLat } from '@vencejo/core';
 import { z } from 'zod';
-import { fetchJson } from './fetchJson';
+import { fetchJson } from './request';
 
 export const MAX_ELEVATION_POSITION_COUNT = 100;
 /** The cell size of the Copernicus model behind Open-Meteo's elevation call. */

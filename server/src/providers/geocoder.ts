@@ -1,6 +1,6 @@
 import type { Place } from '@vencejo/core';
 import { z } from 'zod';
-import { fetchJson } from './fetchJson';
+import { fetchJson } from './request';
 
 export const GEOCODER_PATH = '/geocoder/api/geocoder';
 

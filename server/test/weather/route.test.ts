@@ -105,10 +105,10 @@ describe('GET /weather', () => {
 
   test('reports both parts as unavailable when no provider is set', async () => {
     const settings = { ...server.context.settings, WEATHER_URL: undefined, KP_URL: undefined };
-    const weather = await createWeatherLoader({ ...server.context, settings })([
-      MADRID.lon,
-      MADRID.lat,
-    ]);
+    const weather = await createWeatherLoader({ ...server.context, settings })(
+      [MADRID.lon, MADRID.lat],
+      account.user.id,
+    );
     expect(weather).toMatchObject({ forecast: null, kp: null });
   });
 });
@@ -157,7 +157,10 @@ describe('caching', () => {
 
   test("another process uses the first one's copy", async () => {
     const { forecast } = await getWeather();
-    const weather = await createWeatherLoader(server.context)([MADRID.lon, MADRID.lat]);
+    const weather = await createWeatherLoader(server.context)(
+      [MADRID.lon, MADRID.lat],
+      account.user.id,
+    );
     expect(weather.forecast).toEqual(forecast);
   });
 
@@ -192,7 +195,10 @@ describe('provider failures', () => {
   test('the last copy survives a restart', async () => {
     const { forecast } = await createExpiredCopy();
     provider.interceptors.set('forecast', sendUnavailable);
-    const weather = await createWeatherLoader(server.context)([MADRID.lon, MADRID.lat]);
+    const weather = await createWeatherLoader(server.context)(
+      [MADRID.lon, MADRID.lat],
+      account.user.id,
+    );
     expect(weather.forecast).toEqual({ ...forecast, stale: true });
   });
 

@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '@vencejo/core';
 import { LRUCache } from 'lru-cache';
 import { hash } from 'node:crypto';
 import type { AppContext } from '../../context';
-import { createRateLimit } from '../../http/rateLimit';
+import { createProviderLimit } from '../../http/rateLimit';
 
 /** Resolves to null when the provider fails or the caller exceeds the rate limit. */
 type CachedLookup<Value> = (
@@ -12,18 +12,13 @@ type CachedLookup<Value> = (
 ) => Promise<Value | null>;
 
 const MAX_ENTRY_COUNT = 20_000;
-const MAX_MISSES_PER_MINUTE = 120;
 
-/** Keeps one pilot from using up a provider's quota. Failures are not cached. */
+/** Failures are not cached. */
 export function createProviderCache<Value extends object>(
   context: AppContext,
   provider: string,
 ): CachedLookup<Value> {
-  const countMiss = createRateLimit(context, {
-    name: provider,
-    maxCount: MAX_MISSES_PER_MINUTE,
-    windowSeconds: 60,
-  });
+  const countMiss = createProviderLimit(context, provider);
   const cache = new LRUCache<string, Value, () => Promise<Value>>({
     max: MAX_ENTRY_COUNT,
     ttl: MS_PER_DAY,

@@ -3,8 +3,9 @@ import { LRUCache } from 'lru-cache';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { z } from 'zod';
 import type { AppContext } from '../../context';
-import { ProviderStatusError } from '../../providers/weather/request';
-import type { ProviderResponse } from '../../providers/weather/request';
+import { HttpError } from '../../http/errors';
+import { getRetryAfterMs } from '../../providers/weather/fetchCacheable';
+import type { ProviderResponse } from '../../providers/weather/fetchCacheable';
 import { findCopy, getObsolescenceCutoff, saveCopy } from './copyRepository';
 import type { ProviderCopy } from './copyRepository';
 
@@ -56,8 +57,7 @@ function isFresh(copy: ProviderCopy<unknown> | null, now: Date): boolean {
 }
 
 function getRetryDelayMs(error: unknown): number {
-  const retryAfterMs = error instanceof ProviderStatusError ? error.retryAfterMs : null;
-  return Math.min(retryAfterMs ?? DEFAULT_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
+  return Math.min(getRetryAfterMs(error) ?? DEFAULT_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
 }
 
 /**
@@ -119,6 +119,8 @@ export class ProviderCache<Value> {
       await saveCopy(db, storageKey, entry.copy);
       return 'refreshed';
     } catch (error) {
+      // One caller's rate limit must not back the entry off for the others.
+      if (error instanceof HttpError) return 'failed';
       logger.warn({ err: error, resource: this.options.name }, 'Weather refresh failed');
       const failedAt = getNow();
       entry.backoff = { start: failedAt, end: addMs(failedAt, getRetryDelayMs(error)) };

@@ -2,6 +2,7 @@ import { MS_PER_HOUR } from '@vencejo/core';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
+import { getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import type { ServerFeature } from '../feature';
 import { deleteObsoleteCopies } from './copyRepository';
@@ -23,7 +24,7 @@ export function createWeatherFeature(
 ): ServerFeature {
   const router = Router().get('/weather', async (request, response) => {
     const { lat, lon } = parseInput(weatherQuerySchema, request.query);
-    response.json(await loadWeather([lon, lat]));
+    response.json(await loadWeather([lon, lat], getCallerId(response)));
   });
   return {
     router,

@@ -13,6 +13,7 @@ import {
 } from '@vencejo/core';
 import type { LonLat, Weather, WeatherSite } from '@vencejo/core';
 import type { AppContext } from '../../context';
+import { createProviderLimit } from '../../http/rateLimit';
 import { fetchForecast } from '../../providers/weather/openMeteo';
 import { fetchKpForecast, fetchKpOutlook } from '../../providers/weather/swpc';
 import { ProviderCache } from './ProviderCache';
@@ -39,12 +40,14 @@ function getMsUntilMidnight(now: Date, timeZone: string): number {
 
 function createForecastLoader(
   context: AppContext,
-): (site: WeatherSite) => Promise<Weather['forecast']> {
+): (site: WeatherSite, callerId: string) => Promise<Weather['forecast']> {
   const { WEATHER_URL: origin, WEATHER_KEY: apiKey } = context.settings;
   const cache = new ProviderCache(context, FORECAST_CACHE);
-  return async site => {
+  const countMiss = createProviderLimit(context, 'forecast');
+  return async (site, callerId) => {
     if (!origin) return null;
     const copy = await cache.getValue(site.center.join(','), async () => {
+      await countMiss(callerId);
       const { value, maxAgeMs } = await fetchForecast({ origin, apiKey }, site);
       // The five days start from today, so a copy also expires at the site's midnight.
       const remainingDayMs = getMsUntilMidnight(context.getNow(), site.timeZone);
@@ -71,15 +74,18 @@ function createKpLoader(context: AppContext): () => Promise<Weather['kp']> {
   };
 }
 
-export type WeatherLoader = (point: LonLat) => Promise<Weather>;
+export type WeatherLoader = (point: LonLat, callerId: string) => Promise<Weather>;
 
 export function createWeatherLoader(context: AppContext): WeatherLoader {
   const loadForecast = createForecastLoader(context);
   const loadKp = createKpLoader(context);
-  return async point => {
+  return async (point, callerId) => {
     const center = getWeatherCell(point);
     const timeZone = getSiteTimeZone({ type: 'Point', coordinates: center, radiusM: MIN_RADIUS_M });
-    const [forecast, kp] = await Promise.all([loadForecast({ center, timeZone }), loadKp()]);
+    const [forecast, kp] = await Promise.all([
+      loadForecast({ center, timeZone }, callerId),
+      loadKp(),
+    ]);
     return { center, timeZone, forecast, kp };
   };
 }

@@ -2,8 +2,8 @@ import { MS_PER_MINUTE } from '@vencejo/core';
 import { SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
+import { fetchJson } from '../request';
 import { verifyAppStoreSignature } from './appStoreSignature';
-import { requestStore } from './requestStore';
 import { APP_ID, getProductPlan, InvalidReceiptError } from './storeVerifier';
 import type { PurchaseReference, StoreSubscription, StoreVerifier } from './storeVerifier';
 
@@ -85,10 +85,10 @@ export class AppStoreVerifier implements StoreVerifier {
   ): Promise<z.output<typeof statusSchema>> {
     const origin = isSandbox ? this.options.sandboxOrigin : this.options.origin;
     if (!origin) throw new InvalidReceiptError('A sandbox receipt needs APP_STORE_SANDBOX_URL');
-    const json = await requestStore(`${origin}/inApps/v1/subscriptions/${purchaseId}`, {
+    const body = await fetchJson(`${origin}/inApps/v1/subscriptions/${purchaseId}`, {
       headers: { Authorization: `Bearer ${await this.signApiToken(now)}` },
     });
-    const { data } = statusResponseSchema.parse(JSON.parse(json));
+    const { data } = statusResponseSchema.parse(body);
     const status = data
       .flatMap(group => group.lastTransactions)
       .find(item => item.originalTransactionId === purchaseId);

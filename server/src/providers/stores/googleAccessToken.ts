@@ -2,7 +2,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@vencejo/core';
 import { SignJWT } from 'jose';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
-import { requestStore } from './requestStore';
+import { fetchJson } from '../request';
 
 interface ServiceAccount {
   email: string;
@@ -37,14 +37,14 @@ export function createAccessTokenSource(
 
   return async now => {
     if (now.getTime() < cached.expiresAtMs - EXPIRY_MARGIN_MS) return cached.token;
-    const json = await requestStore(tokenUrl, {
+    const json = await fetchJson(tokenUrl, {
       method: 'POST',
       body: new URLSearchParams({
         grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer',
         assertion: await signAssertion(account, tokenUrl, now),
       }),
     });
-    const body = tokenResponseSchema.parse(JSON.parse(json));
+    const body = tokenResponseSchema.parse(json);
     cached = { token: body.access_token, expiresAtMs: now.getTime() + body.expires_in * 1000 };
     return cached.token;
   };

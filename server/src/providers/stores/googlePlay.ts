@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { fetchJson, ProviderStatusError, requestProvider } from '../request';
 import type { AccessTokenSource } from './googleAccessToken';
-import { requestStore, StoreStatusError } from './requestStore';
 import { APP_ID, getProductPlan, InvalidReceiptError } from './storeVerifier';
 import type { PurchaseReference, StoreSubscription, StoreVerifier } from './storeVerifier';
 
@@ -97,9 +97,9 @@ export class GooglePlayVerifier implements StoreVerifier {
     const url = `${this.purchasesUrl}/subscriptionsv2/tokens/${encodeURIComponent(token)}`;
     const headers = await this.createHeaders(now);
     try {
-      return purchaseSchema.parse(JSON.parse(await requestStore(url, { headers })));
+      return purchaseSchema.parse(await fetchJson(url, { headers }));
     } catch (error) {
-      if (!(error instanceof StoreStatusError)) throw error;
+      if (!(error instanceof ProviderStatusError)) throw error;
       if (error.status === DROPPED_TOKEN_STATUS) return null;
       throw UNKNOWN_TOKEN_STATUSES.includes(error.status)
         ? new InvalidReceiptError(error.message)
@@ -111,7 +111,7 @@ export class GooglePlayVerifier implements StoreVerifier {
   private async acknowledgePurchase(token: string, productId: string, now: Date): Promise<void> {
     const url = `${this.purchasesUrl}/subscriptions/${productId}/tokens/${encodeURIComponent(token)}:acknowledge`;
     const headers = { ...(await this.createHeaders(now)), 'Content-Type': 'application/json' };
-    await requestStore(url, { method: 'POST', headers, body: '{}' });
+    await requestProvider(url, { method: 'POST', headers, body: '{}' });
   }
 
   private async createHeaders(now: Date): Promise<Record<string, string>> {

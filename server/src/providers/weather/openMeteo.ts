@@ -8,8 +8,8 @@ import {
 } from '@vencejo/core';
 import type { Forecast, WeatherHour, WeatherSite } from '@vencejo/core';
 import { z } from 'zod';
-import { requestProvider } from './request';
-import type { ProviderResponse } from './request';
+import { fetchCacheable } from './fetchCacheable';
+import type { ProviderResponse } from './fetchCacheable';
 
 type UnitConverters = Partial<Record<string, (value: number) => number>>;
 
@@ -120,7 +120,7 @@ export function fetchForecast(
     // The extra day holds the row that closes the last hour.
     forecast_days: String(FORECAST_DAY_COUNT + 1),
   });
-  return requestProvider(
+  return fetchCacheable(
     `${provider.origin}/v1/forecast?${query}`,
     text => parseForecast(text, site),
     provider.apiKey ? { 'X-Api-Key': provider.apiKey } : {},

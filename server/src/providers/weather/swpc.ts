@@ -2,8 +2,8 @@ import { KP_SLOT_MS, kpSlotSchema, MS_PER_DAY } from '@vencejo/core';
 import type { KpSlot } from '@vencejo/core';
 import moment from 'moment';
 import { z } from 'zod';
-import { requestProvider } from './request';
-import type { ProviderResponse } from './request';
+import { fetchCacheable } from './fetchCacheable';
+import type { ProviderResponse } from './fetchCacheable';
 
 const forecastRowsSchema = z
   .array(
@@ -44,12 +44,9 @@ export function parseKpOutlook(text: string): KpSlot[] {
 }
 
 export function fetchKpForecast(origin: string): Promise<ProviderResponse<KpSlot[]>> {
-  return requestProvider(
-    `${origin}/products/noaa-planetary-k-index-forecast.json`,
-    parseKpForecast,
-  );
+  return fetchCacheable(`${origin}/products/noaa-planetary-k-index-forecast.json`, parseKpForecast);
 }
 
 export function fetchKpOutlook(origin: string): Promise<ProviderResponse<KpSlot[]>> {
-  return requestProvider(`${origin}/text/27-day-outlook.txt`, parseKpOutlook);
+  return fetchCacheable(`${origin}/text/27-day-outlook.txt`, parseKpOutlook);
 }

@@ -93,7 +93,7 @@ async function computeResults(
   const span = { start: getFlightStart(flight), durationMin, maxHeightM };
   const [airspace, weather, findings] = await Promise.all([
     checkCurrentAirspace(context, flight, span),
-    loadWeather(getAreaCenter(flight.geometry)),
+    loadWeather(getAreaCenter(flight.geometry), flightRecords.user.id),
     isReadOnly ? flight.briefingSnapshot : loadFindings(context, flightRecords),
   ]);
   return {
