@@ -21,6 +21,7 @@ import { createTeamFeature } from './features/team';
 import { createWeatherFeature } from './features/weather';
 import { createWeatherLoader } from './features/weather/service';
 import type { ServerFeature } from './features/feature';
+import { GZIP_LEVEL } from './http/compression';
 import { createErrorHandler, rejectUnknownRoute } from './http/errors';
 import { createRequestLog } from './http/requestLog';
 import { createJsonParser, rejectMalformedUrl } from './http/requestParsing';
@@ -63,7 +64,12 @@ export function createApp(
   const features = createFeatures(context, storeVerifiers);
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
-  app.use(createRequestLog(context.logger), helmet(), compression(), rejectMalformedUrl);
+  app.use(
+    createRequestLog(context.logger),
+    helmet(),
+    compression({ level: GZIP_LEVEL }),
+    rejectMalformedUrl,
+  );
   app.use(features.flatMap(feature => feature.publicRouter ?? []));
   app.use(createAuthentication(context), createJsonParser(MAX_JSON_BODY_SIZE));
   app.use(features.flatMap(feature => feature.router ?? []));

@@ -1,11 +1,13 @@
 import type { Change } from '@vencejo/core';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import supertest from 'supertest';
+import type supertest from 'supertest';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { buildDroneFields, buildFlightFields } from '../../core/test/support/records';
 import { users } from '../src/db/schema/users';
 import { grantPlan } from '../src/features/billing/grantPlan';
+import { buildPdfContent, fillStorage, getUsedBytes, postFile } from './support/fileRequests';
+import { connectAccount } from './support/mailSignIn';
 import { startServerProcess } from './support/serverProcess';
 import {
   buildCreation,
@@ -60,10 +62,10 @@ describe('simultaneous requests to two server processes', () => {
     requestCount: number,
     sendRequest: (client: TestAccount) => supertest.Test,
   ) {
-    const api = supertest.agent(secondServer.url).auth(account.token, { type: 'bearer' });
+    const secondAccount = connectAccount(secondServer.url, account);
     const responses = await Promise.all(
       Array.from({ length: requestCount }, (_, index) =>
-        sendRequest(index % 2 === 0 ? account : { ...account, api }),
+        sendRequest(index % 2 === 0 ? account : secondAccount),
       ),
     );
     const counts: Record<number, number> = {};
@@ -91,6 +93,16 @@ describe('simultaneous requests to two server processes', () => {
     expect(
       (await pullAllRecords(account)).filter(({ entity }) => entity === 'flight'),
     ).toHaveLength(10);
+  });
+
+  test('12 uploads fill the storage exactly', async () => {
+    const account = await server.createAccount();
+    await fillStorage(server, account, { freeBytes: 3000 });
+    const counts = await countStatuses(account, 12, client =>
+      postFile(client, buildPdfContent(1000)),
+    );
+    expect(counts).toEqual({ 200: 3, 413: 9 });
+    expect(await getUsedBytes(account)).toBe(50 * 2 ** 20);
   });
 
   test('20 report claims grant exactly 1', async () => {

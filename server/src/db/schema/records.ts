@@ -43,7 +43,8 @@ export const records = pgTable(
   table => [
     uniqueIndex('records_owner_version_index').on(table.ownerId, table.version),
     index('records_owner_entity_index').on(table.ownerId, table.entity),
-    index('records_references_index').using('gin', table.referencedIds),
+    // With `fastupdate`, every lookup would scan a pending list of up to 4 MB.
+    index('records_references_index').using('gin', table.referencedIds).with({ fastupdate: 'off' }),
   ],
 );
 export type RecordRow = typeof records.$inferSelect;

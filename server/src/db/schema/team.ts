@@ -29,6 +29,7 @@ export const tasks = pgTable(
   },
   table => [
     index('tasks_team_index').on(table.teamId, table.status),
+    index('tasks_assignee_index').on(table.assigneeId),
     index('tasks_flight_index').on(table.flightId),
   ],
 );
@@ -46,7 +47,10 @@ export const approvals = pgTable(
     comment: text().notNull(),
     at: timestamp({ withTimezone: true }).notNull(),
   },
-  table => [index('approvals_flight_index').on(table.flightId)],
+  table => [
+    index('approvals_flight_index').on(table.flightId),
+    index('approvals_approver_index').on(table.approverId),
+  ],
 );
 
 /** Names are copied in, so the feed reveals nothing that a former member changes later. */
@@ -72,6 +76,8 @@ export const activityEvents = pgTable(
   table => [
     index('activity_events_team_index').on(table.teamId, table.sequence),
     index('activity_events_actor_index').on(table.actorId, table.sequence),
+    index('activity_events_target_user_index').on(table.targetUserId),
+    index('activity_events_invite_index').on(table.inviteId),
     index('activity_events_approval_index').on(table.approvalId),
   ],
 );

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import type { AppContext } from '../../context';
+import { GZIP_LEVEL } from '../../http/compression';
 import { HttpError } from '../../http/errors';
 import { parseZoneQuery } from './parseZoneQuery';
 import { createZoneSelector } from './queryZones';
@@ -20,8 +21,6 @@ type ResponseLoader = (query: ZoneQuery, ifNoneMatch: string | undefined) => Pro
 const GUARANTEED_SPAN_DEGREES = 1.001;
 const MAX_RESPONSE_BYTES = 32 * 2 ** 20;
 const RESPONSE_CACHE_BYTES = 64 * 2 ** 20;
-/** On coordinates, the default level takes much longer and saves little. */
-export const GZIP_LEVEL = 4;
 
 function isSizeLimited({ bbox: [west, south, east, north] }: ZoneQuery): boolean {
   return Math.max(east - west, north - south) > GUARANTEED_SPAN_DEGREES;

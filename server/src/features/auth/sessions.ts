@@ -4,11 +4,19 @@ import type { Request, RequestHandler } from 'express';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/client';
 import { sessions } from '../../db/schema/auth';
+import { defineStatement } from '../../db/statement';
 import { setCallerId } from '../../http/caller';
 import { HttpError } from '../../http/errors';
 import { createToken, hashSecret } from '../../http/secrets';
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * MS_PER_DAY;
+
+const selectSession = defineStatement('select_session', db =>
+  db
+    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
 
 function getSessionExpiry(context: AppContext): Date {
   return new Date(context.getNow().getTime() + SESSION_IDLE_TIMEOUT_MS);
@@ -41,15 +49,9 @@ export async function deleteSession(context: AppContext, request: Request): Prom
 }
 
 export function createAuthentication(context: AppContext): RequestHandler {
-  const findSession = context.db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
-
   return async (request, response, next) => {
     const tokenHash = hashBearerToken(context, request);
-    const [session] = await findSession.execute({ tokenHash });
+    const [session] = await selectSession(context.db, { tokenHash });
     if (!session || session.expiresAt <= context.getNow()) {
       throw new HttpError(401, 'unauthenticated', 'The session is unknown or has expired');
     }

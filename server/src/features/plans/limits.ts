@@ -1,8 +1,9 @@
 import { findLimitViolation, getUsageMonth, PLAN_LIMIT_CODE, PLAN_LIMITS } from '@vencejo/core';
 import type { LimitId, User } from '@vencejo/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { usageClaims } from '../../db/schema/usage';
+import { createPlaceholders, defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import { loadUsage } from './usage';
 
@@ -21,6 +22,23 @@ const LIMIT_STATUSES: Record<LimitId, number> = {
   storage: 413,
   seats: 403,
 };
+
+const selectClaim = defineStatement('select_claim', db =>
+  db
+    .select()
+    .from(usageClaims)
+    .where(
+      and(
+        eq(usageClaims.userId, sql.placeholder('userId')),
+        eq(usageClaims.limitId, sql.placeholder('limitId')),
+        eq(usageClaims.subjectId, sql.placeholder('subjectId')),
+      ),
+    ),
+);
+
+const insertClaim = defineStatement('insert_claim', db =>
+  db.insert(usageClaims).values(createPlaceholders(['userId', 'limitId', 'subjectId', 'month'])),
+);
 
 /** Throws a `plan_limit` error unless the user's plan has room for `amount` more. */
 export async function enforceLimit(
@@ -48,16 +66,8 @@ export async function claimMonthlyUsage(
   subjectId: string,
 ): Promise<void> {
   const { transaction, user, now } = account;
-  const claimCount = await transaction.$count(
-    usageClaims,
-    and(
-      eq(usageClaims.userId, user.id),
-      eq(usageClaims.limitId, limitId),
-      eq(usageClaims.subjectId, subjectId),
-    ),
-  );
-  if (claimCount > 0) return;
+  const claim = { userId: user.id, limitId, subjectId };
+  if ((await selectClaim(transaction, claim)).length > 0) return;
   await enforceLimit(account, limitId);
-  const { month } = getUsageMonth(now.getTime());
-  await transaction.insert(usageClaims).values({ userId: user.id, limitId, subjectId, month });
+  await insertClaim(transaction, { ...claim, month: getUsageMonth(now.getTime()).month });
 }

@@ -1,6 +1,6 @@
 import { getUsageMonth } from '@vencejo/core';
 import type { LimitId, Usage, User } from '@vencejo/core';
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { files } from '../../db/schema/files';
@@ -8,48 +8,74 @@ import { invites } from '../../db/schema/invites';
 import { records } from '../../db/schema/records';
 import { usageClaims } from '../../db/schema/usage';
 import { users } from '../../db/schema/users';
+import { defineStatement } from '../../db/statement';
+
+const userId = sql.placeholder('userId');
+const teamId = sql.placeholder('teamId');
+
+function countActiveDrones(db: Queryable): SQL<number> {
+  const isActive = sql`${records.fields}->>'status' = 'active'`;
+  return db.$count(
+    records,
+    and(eq(records.ownerId, userId), eq(records.entity, 'drone'), isActive),
+  );
+}
+
+function countClaims(db: Queryable, limit: LimitId): SQL<number> {
+  return db.$count(
+    usageClaims,
+    and(
+      eq(usageClaims.userId, userId),
+      eq(usageClaims.month, sql.placeholder('month')),
+      eq(usageClaims.limitId, limit),
+    ),
+  );
+}
+
+function sumStoredBytes(db: Queryable): SQL<number> {
+  const ownerIds = db
+    .select({ id: users.id })
+    .from(users)
+    .where(or(eq(users.id, userId), eq(users.teamId, sql.placeholder('storageTeamId'))));
+  const isCounted = and(inArray(files.ownerId, ownerIds), isNull(files.releasedAt));
+  return sql`(select coalesce(sum(${files.sizeBytes}), 0) from ${files} where ${isCounted})`.mapWith(
+    Number,
+  );
+}
+
+function countSeats(db: Queryable): SQL<number> {
+  const isOpenInvite = and(
+    eq(invites.teamId, teamId),
+    eq(invites.status, 'pending'),
+    gt(invites.expiresAt, sql.placeholder('now')),
+  );
+  return sql`${db.$count(users, eq(users.teamId, teamId))} + ${db.$count(invites, isOpenInvite)}`.mapWith(
+    Number,
+  );
+}
+
+const selectUsage = defineStatement('select_usage', db =>
+  db
+    .select({
+      drones: countActiveDrones(db),
+      flights: countClaims(db, 'flights'),
+      reports: countClaims(db, 'reports'),
+      questions: countClaims(db, 'questions'),
+      storage: sumStoredBytes(db),
+      seats: countSeats(db),
+    })
+    .from(sql`(select) as single_row`),
+);
 
 export async function loadUsage(db: Queryable, user: User, now: Date): Promise<Usage> {
   const { month, resetsAt } = getUsageMonth(now.getTime());
-  const { id: userId, teamId } = user;
-  const countClaims = (limit: LimitId): SQL<number> =>
-    db.$count(
-      usageClaims,
-      and(
-        eq(usageClaims.userId, userId),
-        eq(usageClaims.month, month),
-        eq(usageClaims.limitId, limit),
-      ),
-    );
-  const storageOwnerIds =
-    teamId && user.plan === 'business'
-      ? db.select({ id: users.id }).from(users).where(eq(users.teamId, teamId))
-      : [userId];
-  const isCountedFile = and(inArray(files.ownerId, storageOwnerIds), isNull(files.releasedAt));
-  const seatCount = teamId
-    ? sql`${db.$count(users, eq(users.teamId, teamId))} + ${db.$count(invites, and(eq(invites.teamId, teamId), eq(invites.status, 'pending'), gt(invites.expiresAt, now)))}`
-    : sql`0`;
-
-  const [used] = await db
-    .select({
-      drones: db.$count(
-        records,
-        and(
-          eq(records.ownerId, userId),
-          eq(records.entity, 'drone'),
-          sql`${records.fields}->>'status' = 'active'`,
-        ),
-      ),
-      flights: countClaims('flights'),
-      reports: countClaims('reports'),
-      questions: countClaims('questions'),
-      storage:
-        sql`(select coalesce(sum(${files.sizeBytes}), 0) from ${files} where ${isCountedFile})`.mapWith(
-          Number,
-        ),
-      seats: seatCount.mapWith(Number),
-    })
-    .from(sql`(select) as single_row`);
+  const [used] = await selectUsage(db, {
+    userId: user.id,
+    teamId: user.teamId,
+    storageTeamId: user.plan === 'business' ? user.teamId : null,
+    month,
+    now,
+  });
   if (!used) throw new Error('The usage query returned no row');
   return { used, resetsAt };
 }

@@ -1,7 +1,20 @@
 import type { Change, ChangeResult } from '@vencejo/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { appliedChanges } from '../../db/schema/records';
+import { defineStatement } from '../../db/statement';
 import type { LockedAccount } from '../plans/limits';
+
+const selectResults = defineStatement('select_change_results', db =>
+  db
+    .select()
+    .from(appliedChanges)
+    .where(
+      and(
+        eq(appliedChanges.userId, sql.placeholder('userId')),
+        sql`${appliedChanges.id} = any(${sql.placeholder('ids')})`,
+      ),
+    ),
+);
 
 /** The results, by change id, of those `changes` that have already taken effect. */
 export async function loadChangeResults(
@@ -9,10 +22,7 @@ export async function loadChangeResults(
   changes: Change[],
 ): Promise<Map<string, ChangeResult>> {
   const ids = changes.map(change => change.id);
-  const rows = await transaction
-    .select()
-    .from(appliedChanges)
-    .where(and(eq(appliedChanges.userId, user.id), inArray(appliedChanges.id, ids)));
+  const rows = await selectResults(transaction, { userId: user.id, ids });
   return new Map(rows.map(row => [row.id, row.result]));
 }
 

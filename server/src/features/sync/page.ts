@@ -1,8 +1,9 @@
 import type { User } from '@vencejo/core';
-import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lt, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { records } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
+import { defineStatement } from '../../db/statement';
 import { canReadRecord } from './access';
 import type { StreamPosition } from './revisions';
 
@@ -22,27 +23,36 @@ interface Page {
   isFull: boolean;
 }
 
+const selectStream = defineStatement('select_stream', db => {
+  const offset = sql`sum(${records.fieldsLength}) over (order by ${records.version}) - ${records.fieldsLength}`;
+  const candidates = db
+    .select({ ...getTableColumns(records), offset: offset.as('page_offset') })
+    .from(records)
+    .where(
+      and(
+        eq(records.ownerId, sql.placeholder('ownerId')),
+        gt(records.version, sql.placeholder('version')),
+        or(sql`${sql.placeholder('isOwnStream')}`, eq(records.teamId, sql.placeholder('teamId'))),
+      ),
+    )
+    .orderBy(records.version)
+    .limit(sql.placeholder('rowCount'))
+    .as('candidates');
+  return db
+    .select()
+    .from(candidates)
+    .where(lt(candidates.offset, sql.placeholder('length')))
+    .orderBy(candidates.version);
+});
+
 /** Reads past the head if need be: a record rewritten since then would otherwise be left out. */
 function readStream(
   { db, user }: PullScope,
   { ownerId, version }: StreamPosition,
   capacity: Capacity,
 ): Promise<RecordRow[]> {
-  const teamFilter =
-    ownerId !== user.id && user.teamId ? eq(records.teamId, user.teamId) : undefined;
-  const offset = sql`sum(${records.fieldsLength}) over (order by ${records.version}) - ${records.fieldsLength}`;
-  const candidates = db
-    .select({ ...getTableColumns(records), offset: offset.as('page_offset') })
-    .from(records)
-    .where(and(eq(records.ownerId, ownerId), gt(records.version, version), teamFilter))
-    .orderBy(records.version)
-    .limit(capacity.rowCount)
-    .as('candidates');
-  return db
-    .select()
-    .from(candidates)
-    .where(lt(candidates.offset, capacity.length))
-    .orderBy(candidates.version);
+  const isOwnStream = ownerId === user.id;
+  return selectStream(db, { ownerId, version, isOwnStream, teamId: user.teamId, ...capacity });
 }
 
 function getEndPosition(head: StreamPosition, rows: RecordRow[], isFull: boolean): StreamPosition {

@@ -1,10 +1,12 @@
 import { ENTITIES, getReferencedIds } from '@vencejo/core';
 import type { Entity, Fields, SyncRecord, User } from '@vencejo/core';
-import { and, arrayContains, eq, inArray, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { randomUUID } from 'node:crypto';
 import type { Queryable, Transaction } from '../../db/client';
 import { records, revisions } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
+import { createPlaceholders, defineStatement } from '../../db/statement';
 import { canReadRecord, computeSharing, inheritsSharing } from './access';
 import type { Sharing } from './access';
 
@@ -22,9 +24,16 @@ interface RecordWrite extends Partial<Sharing> {
   deleted?: boolean;
 }
 
+const selectRecords = defineStatement('select_records', db =>
+  db
+    .select()
+    .from(records)
+    .where(sql`${records.id} = any(${sql.placeholder('ids')})`),
+);
+
 /** Includes deleted records. */
 export async function findRecords(db: Queryable, ids: string[]): Promise<RecordRow[]> {
-  return ids.length === 0 ? [] : db.select().from(records).where(inArray(records.id, ids));
+  return ids.length === 0 ? [] : selectRecords(db, { ids });
 }
 
 export function findReferringRecords(
@@ -38,30 +47,28 @@ export function findReferringRecords(
     .where(and(arrayContains(records.referencedIds, [id]), inArray(records.entity, entities)));
 }
 
-/** Inserts or replaces `row` as its owner's next revision, in one statement. */
-async function upsertRow(
-  transaction: Transaction,
-  row: Omit<RecordRow, 'revision' | 'version'>,
-): Promise<void> {
-  const { ownerId } = row;
-  const revision = randomUUID();
-  const nextVersion = sql`(select coalesce(max(${revisions.version}), 0) + 1 from ${revisions} where ${eq(revisions.ownerId, ownerId)})`;
-  const newRevision = transaction
+/** Inserts or replaces a record as its owner's next revision. */
+const upsertRecord = defineStatement('upsert_record', db => {
+  const columnNames = Object.keys(getTableColumns(records)) as (keyof RecordRow)[];
+  const row = createPlaceholders(columnNames);
+  const nextVersion = sql`(select coalesce(max(${revisions.version}), 0) + 1 from ${revisions} where ${eq(revisions.ownerId, row.ownerId)})`;
+  const newRevision = db
     .$with('new_revision')
     .as(
-      transaction
+      db
         .insert(revisions)
-        .values({ id: revision, ownerId, version: nextVersion })
+        .values({ id: row.revision, ownerId: row.ownerId, version: nextVersion })
         .returning({ version: revisions.version }),
     );
-  const values = { ...row, revision, version: sql`(select version from ${newRevision})` };
-  const { id, ...updatedValues } = values;
-  await transaction
+  const updates = columnNames
+    .filter(name => name !== 'id')
+    .map(name => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
+  return db
     .with(newRevision)
     .insert(records)
-    .values(values)
-    .onConflictDoUpdate({ target: records.id, set: updatedValues });
-}
+    .values({ ...row, version: sql`(select version from ${newRevision})` })
+    .onConflictDoUpdate({ target: records.id, set: Object.fromEntries(updates) });
+});
 
 /**
  * The only writer of `records`. To update a record, pass its row with new `fields`; a change in
@@ -89,7 +96,7 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
     assigneeId: null,
   };
   const fieldsLength = JSON.stringify(fields).length;
-  await upsertRow(transaction, {
+  await upsertRecord(transaction, {
     id,
     entity,
     ownerId,
@@ -98,8 +105,9 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
     referencedIds,
     deleted,
     updatedAt: now,
+    revision: randomUUID(),
     ...sharing,
-  });
+  } satisfies Omit<RecordRow, 'version'>);
 
   if (
     sharing.teamId === teamId &&

@@ -1,8 +1,9 @@
 import type { User } from '@vencejo/core';
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { revisions } from '../../db/schema/records';
 import { users } from '../../db/schema/users';
+import { defineStatement } from '../../db/statement';
 
 /** A point in one owner's sequence of writes. */
 export interface StreamPosition {
@@ -11,8 +12,8 @@ export interface StreamPosition {
   version: number;
 }
 
-/** The latest write of the user and of each team mate. Every account has written its profile. */
-export function loadStreamHeads(db: Queryable, user: User): Promise<StreamPosition[]> {
+const selectStreamHeads = defineStatement('select_stream_heads', db => {
+  const isCaller = eq(users.id, sql.placeholder('userId'));
   const head = db
     .select({ id: revisions.id, version: revisions.version })
     .from(revisions)
@@ -24,8 +25,20 @@ export function loadStreamHeads(db: Queryable, user: User): Promise<StreamPositi
     .select({ ownerId: users.id, revision: head.id, version: head.version })
     .from(users)
     .crossJoinLateral(head)
-    .where(user.teamId ? eq(users.teamId, user.teamId) : eq(users.id, user.id))
-    .orderBy(desc(eq(users.id, user.id)), users.id);
+    .where(or(isCaller, eq(users.teamId, sql.placeholder('teamId'))))
+    .orderBy(desc(isCaller), users.id);
+});
+
+const selectRevisionIds = defineStatement('select_revision_ids', db =>
+  db
+    .select({ id: revisions.id })
+    .from(revisions)
+    .where(sql`${revisions.id} = any(${sql.placeholder('ids')})`),
+);
+
+/** The latest write of the user and of each team mate. Every account has written its profile. */
+export function loadStreamHeads(db: Queryable, user: User): Promise<StreamPosition[]> {
+  return selectStreamHeads(db, { userId: user.id, teamId: user.teamId });
 }
 
 export function getCheckpoint(user: User, heads: StreamPosition[]): string {
@@ -35,21 +48,12 @@ export function getCheckpoint(user: User, heads: StreamPosition[]): string {
 }
 
 export async function loadCheckpoint(db: Queryable, user: User): Promise<string> {
-  const heads = await db
-    .select({ ownerId: revisions.ownerId, revision: revisions.id, version: revisions.version })
-    .from(revisions)
-    .where(eq(revisions.ownerId, user.id))
-    .orderBy(desc(revisions.version))
-    .limit(1);
-  return getCheckpoint(user, heads);
+  return getCheckpoint(user, await selectStreamHeads(db, { userId: user.id, teamId: null }));
 }
 
 export async function findMissingRevisions(db: Queryable, ids: string[]): Promise<string[]> {
   if (ids.length === 0) return [];
-  const rows = await db
-    .select({ id: revisions.id })
-    .from(revisions)
-    .where(sql`${revisions.id} = any(${sql.param(ids)}::uuid[])`);
+  const rows = await selectRevisionIds(db, { ids });
   const knownIds = new Set(rows.map(row => row.id));
   return ids.filter(id => !knownIds.has(id));
 }
