@@ -244,13 +244,17 @@ CREATE INDEX "invites_team_index" ON "invites" USING btree ("team_id");--> state
 CREATE INDEX "invites_email_index" ON "invites" USING btree ("email");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_owner_version_index" ON "records" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "records_owner_entity_index" ON "records" USING btree ("owner_id","entity");--> statement-breakpoint
-CREATE INDEX "records_references_index" ON "records" USING gin ("referenced_ids");--> statement-breakpoint
+CREATE INDEX "records_references_index" ON "records" USING gin ("referenced_ids") WITH (fastupdate=off);--> statement-breakpoint
 CREATE UNIQUE INDEX "revisions_owner_version_index" ON "revisions" USING btree ("owner_id","version");--> statement-breakpoint
 CREATE INDEX "activity_events_team_index" ON "activity_events" USING btree ("team_id","sequence");--> statement-breakpoint
 CREATE INDEX "activity_events_actor_index" ON "activity_events" USING btree ("actor_id","sequence");--> statement-breakpoint
+CREATE INDEX "activity_events_target_user_index" ON "activity_events" USING btree ("target_user_id");--> statement-breakpoint
+CREATE INDEX "activity_events_invite_index" ON "activity_events" USING btree ("invite_id");--> statement-breakpoint
 CREATE INDEX "activity_events_approval_index" ON "activity_events" USING btree ("approval_id");--> statement-breakpoint
 CREATE INDEX "approvals_flight_index" ON "approvals" USING btree ("flight_id");--> statement-breakpoint
+CREATE INDEX "approvals_approver_index" ON "approvals" USING btree ("approver_id");--> statement-breakpoint
 CREATE INDEX "tasks_team_index" ON "tasks" USING btree ("team_id","status");--> statement-breakpoint
+CREATE INDEX "tasks_assignee_index" ON "tasks" USING btree ("assignee_id");--> statement-breakpoint
 CREATE INDEX "tasks_flight_index" ON "tasks" USING btree ("flight_id");--> statement-breakpoint
 CREATE INDEX "usage_claims_month_index" ON "usage_claims" USING btree ("user_id","month","limit_id");--> statement-breakpoint
 CREATE INDEX "users_team_index" ON "users" USING btree ("team_id");
