@@ -1,5 +1,5 @@
 export { buildBriefingRows, describeFinding } from './briefingRows';
-export type { BriefingTopic } from './briefingRows';
+export type { BriefingRow, BriefingTopic } from './briefingRows';
 export * from './components/AirspaceSheet';
 export * from './components/BriefingSummary';
 export * from './components/FindingsSheet';

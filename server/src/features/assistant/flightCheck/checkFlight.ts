@@ -10,6 +10,7 @@ import {
   indexZones,
   isApplyingHit,
   isAreaCovered,
+  isBlockingHit,
   LAYER_IDS,
   listLayerGaps,
   NEARBY_DISTANCE_M,
@@ -58,7 +59,7 @@ function summarizeAirspace(
       applies,
     })),
     omittedHitCount: applyingHits.length - listedHits.length,
-    suggestedHeightM: freeHeightM && freeHeightM < flight.maxHeightM ? freeHeightM : null,
+    suggestedHeightM: freeHeightM && hits.some(isBlockingHit) ? freeHeightM : null,
   };
 }
 

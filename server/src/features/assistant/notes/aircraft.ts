@@ -25,13 +25,13 @@ export const AIRCRAFT_NOTES: Note[] = [
       title: 'Drones without a class mark',
       text: 'An older unmarked drone or a home-built one belongs in A1 if it is below 250 g (and, if home-built, slower than 19 m/s). Otherwise it belongs in A3, below 25 kg and with the A1/A3 certificate. A2 is closed to both.\n\n“Older” reportedly means marketed before 2024. Any other unmarked drone needs a Specific authorisation.',
       keywords:
-        'legacy, unmarked, no class, without class, no class mark, without class mark, no class label, old drone, older drone, home built, homebuilt, homemade, self built, built, diy, no c label, no c mark, no label, no marking, without label, without marking, custom, phantom, soldered, inch quad, made myself, assembled',
+        'legacy, unmarked, no class, without class, no class mark, without class mark, no class label, old drone, older drone, home built, homebuilt, homemade, self built, built, diy, no c label, no c mark, no label, no marking, without label, without marking, custom, phantom, soldered, inch quad, made myself, assembled, spark, mavic 2, mavic pro',
     },
     es: {
       title: 'Drones sin marcado de clase',
       text: 'Un dron antiguo sin marcado o de construcción privada va en A1 si no llega a 250 g (ni, si es casero, a 19 m/s). En otro caso va en A3, con menos de 25 kg y el certificado A1/A3. Ninguno de los dos sirve para A2.\n\nSegún fuentes secundarias, «antiguo» es el comercializado antes de 2024. Cualquier otro dron sin marcado necesita autorización en específica.',
       keywords:
-        'legacy, sin marcado, sin marcado de clase, sin clase, sin etiqueta de clase, no tiene marcado, no tiene clase, antiguo, viejo, casero, construcción privada, construido, montado, no lleva marcado, no lleva clase, sin etiqueta, sin marcaje, autoconstruido, por piezas, phantom, pulgadas, hecho por, hecho yo, fabricado',
+        'legacy, sin marcado, sin marcado de clase, sin clase, sin etiqueta de clase, no tiene marcado, no tiene clase, antiguo, viejo, casero, construcción privada, construido, montado, no lleva marcado, no lleva clase, sin etiqueta, sin marcaje, autoconstruido, por piezas, phantom, pulgadas, hecho por, hecho yo, fabricado, spark, mavic 2',
     },
   },
   {

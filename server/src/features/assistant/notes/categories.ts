@@ -73,13 +73,13 @@ export const CATEGORY_NOTES: Note[] = [
       title: 'The Specific category',
       text: 'A flight that breaks any Open limit is no longer Open. In Specific you either declare a standard scenario (STS-01 or STS-02) or get an operational authorisation from AESA first.\n\nEither way you need operator registration, insurance, remote ID, the required training, operating procedures and three years of records.',
       keywords:
-        'specific, specific category, operational authorisation, operational authorization, operations manual, sora, over 25 kg, spray, exceed, crop spraying, luc, pdra',
+        'specific, specific category, operational authorisation, operational authorization, operations manual, sora, over 25 kg, spray, exceed, crop spraying, luc, pdra, agricultural',
     },
     es: {
       title: 'La categoría específica',
       text: 'Un vuelo que incumple cualquier límite de la abierta queda fuera de ella. En específica, o declaras un escenario estándar (STS-01 o STS-02) u obtienes antes una autorización operacional de AESA.\n\nEn ambos casos necesitas registro de operador, seguro, identificación a distancia, la formación exigida, procedimientos de operación y tres años de registros.',
       keywords:
-        'específica, categoría específica, autorización operacional, manual de operaciones, sora, más de 25 kg, fumigar, fumigación, luc, pdra',
+        'específica, categoría específica, autorización operacional, manual de operaciones, sora, más de 25 kg, fumigar, fumigación, luc, pdra, agrícola',
     },
   },
   {

@@ -9,13 +9,13 @@ export const PLANNING_NOTES: Note[] = [
       title: 'Planning a flight',
       text: 'Start with the place, because permissions take longest. Tap New flight, draw the area and set the height and time: Vencejo lists the published zones and NOTAMs that apply.\n\nAllow five calendar days for an urban notice and up to two months for a coordination. Then check the drone, your papers and the forecast in the briefing, and check it all again on the day.',
       keywords:
-        'plan, prepare, organise, where can i fly, where to fly, where i can fly, fly here, fly there, first flight, steps, where am i allowed, where is it legal, where can i take, somewhere to fly, place to fly, spot, get started, where do i start',
+        'plan, prepare, organise, where can i fly, where to fly, where i can fly, fly here, fly there, first flight, steps, where am i allowed, where is it legal, where can i take, somewhere to fly, place to fly, spot, get started, where do i start, planner',
     },
     es: {
       title: 'Planificar un vuelo',
       text: 'Empieza por el lugar, porque los permisos son lo más lento. Toca Nuevo vuelo, dibuja la zona y fija altura y hora: Vencejo te muestra las zonas y los NOTAM publicados que te afectan.\n\nCuenta con cinco días naturales para la comunicación urbana y hasta dos meses para una coordinación. Luego revisa dron, papeles y previsión en el briefing, y vuelve a comprobarlo todo el mismo día.',
       keywords:
-        'planificar, planear, preparar, organizar, dónde puedo volar, dónde se puede volar, dónde volar, volar aquí, volar allí, primer vuelo, pasos a seguir, sitio para volar, lugar para volar, dónde está permitido, por dónde empiezo, en qué sitios',
+        'planificar, planear, preparar, organizar, dónde puedo volar, dónde se puede volar, dónde volar, volar aquí, volar allí, primer vuelo, pasos a seguir, sitio para volar, lugar para volar, dónde está permitido, por dónde empiezo, en qué sitios, planifico, planificación, organizo',
     },
   },
   {
@@ -24,12 +24,14 @@ export const PLANNING_NOTES: Note[] = [
     en: {
       title: 'The map’s seven layers',
       text: 'The map shows geographical zones (red), controlled airspace (violet), airfields (orange), NOTAMs (pink), infrastructure (grey), protected nature (green) and photography zones (teal).\n\nWhere zones overlap, all of them apply. Hiding a layer does not take it out of the check. The official map is drones.enaire.es.',
-      keywords: 'layer, map, colour, color, legend, overlap, types of zone, kinds of zone, enaire',
+      keywords:
+        'layer, map, colour, color, legend, overlap, types of zone, kinds of zone, enaire, purple, violet, orange, pink, grey, teal, green area, green zone, shaded',
     },
     es: {
       title: 'Las siete capas del mapa',
       text: 'El mapa muestra zonas geográficas (rojo), espacio aéreo controlado (violeta), aeródromos (naranja), NOTAM (rosa), infraestructuras (gris), espacios naturales (verde) y vuelo fotográfico (turquesa).\n\nSi varias zonas se solapan, se aplican todas. Ocultar una capa no la quita de la comprobación. El mapa oficial es drones.enaire.es.',
-      keywords: 'capa, mapa, colores, leyenda, solapan, superponen, tipos de zona, enaire',
+      keywords:
+        'capa, mapa, colores, leyenda, solapan, superponen, tipos de zona, enaire, morada, violeta, lila, naranja, rosa, gris, turquesa, zona verde, sombreada',
     },
   },
   {
@@ -71,13 +73,13 @@ export const PLANNING_NOTES: Note[] = [
       title: 'Asking for coordination',
       text: 'Write to the contact in the zone’s details; ENAIRE takes requests at planea.enaire.es. Give your reasons, identity, contact details, operator number, serial numbers and remote ID status.\n\nEach of its two stages can take a month. Everyone involved must expressly agree, and silence means refusal. Keep the papers for three years.',
       keywords:
-        'coordination, coordination take, request permission, ask for permission, get permission, apply for permission, no reply, no answer, never replied, silence, planea, never answered, not answered, not replied, t answer, t reply, request, who do i contact, who do i ask, lead time',
+        'coordination, coordination take, request permission, ask for permission, get permission, apply for permission, no reply, no answer, never replied, silence, planea, never answered, not answered, not replied, t answer, t reply, request, who do i contact, who do i ask, lead time, who do i email, who do i write',
     },
     es: {
       title: 'Pedir una coordinación',
       text: 'Escribe al contacto que figura en la zona; ENAIRE recibe las solicitudes en planea.enaire.es. Indica motivos, identidad, datos de contacto, número de operador, números de serie y si llevas identificación a distancia.\n\nCada una de sus dos fases puede tardar un mes. Hace falta el acuerdo expreso de todos, y el silencio equivale a una negativa. Guarda los documentos tres años.',
       keywords:
-        'coordinación, coordinar, tarda coordinación, pedir permiso, pido permiso, solicitar permiso, no contestan, no responden, silencio, solicitud, no me contestan, no me responden, sin respuesta, a quién pido, pedir autorización, solicitar autorización',
+        'coordinación, coordinar, tarda coordinación, pedir permiso, pido permiso, solicitar permiso, no contestan, no responden, silencio, solicitud, no me contestan, no me responden, sin respuesta, a quién pido, pedir autorización, solicitar autorización, a quién escribo, den permiso, conseguir permiso',
     },
   },
   {

@@ -9,13 +9,13 @@ export const URBAN_NOTES: Note[] = [
       title: 'Towns, buildings and beaches',
       text: 'Urban means built-up areas, serviced residential, commercial or industrial land, and public leisure areas with facilities, such as city parks and equipped beaches.\n\nThere, an operator who has to register must notify the Interior Ministry five calendar days ahead. In Open, do not pass over buildings or their yards, and keep 5 m from them with a C1 of 250 g or more, or 30 m with a C2 (5 m at low speed). A building’s owner or manager can waive these building limits.',
       keywords:
-        'urban, city, town, village, downtown, built up, building, house, roof, garden, backyard, yard, neighbour, neighbourhood, street, beach, city park, local park, residential, home, property, balcony, terrace, apartment, suburb, estate, square, centre, neighbor, public park, in park, villa, flat, hotel, facade, real estate',
+        'urban, city, town, village, downtown, built up, building, house, roof, garden, backyard, yard, neighbour, neighbourhood, street, beach, city park, local park, residential, home, property, balcony, terrace, apartment, suburb, estate, square, centre, neighbor, public park, in park, villa, flat, hotel, facade, real estate, center, old town',
     },
     es: {
       title: 'Ciudades, edificios y playas',
       text: 'Son entorno urbano los núcleos de población, el suelo residencial, comercial o industrial urbanizado y las áreas públicas de ocio con instalaciones, como parques municipales y playas equipadas.\n\nAllí, el operador obligado a registrarse debe comunicarlo a Interior con cinco días naturales de antelación. En abierta, no sobrevueles edificios ni sus patios, y mantén 5 m con un C1 de 250 g o más, o 30 m con un C2 (5 m a baja velocidad). El propietario o gestor del edificio puede eximirte de estos límites.',
       keywords:
-        'urbano, ciudad, pueblo, población, urbanización, edificio, casa, vivienda, tejado, jardín, patio, vecino, barrio, calle, playa, parque municipal, polígono industrial, casco urbano, chalet, parcela, propiedad, terraza, balcón, azotea, plaza, fachada, en parque, inmobiliaria, piso, nave industrial',
+        'urbano, ciudad, pueblo, población, urbanización, edificio, casa, vivienda, tejado, jardín, patio, vecino, barrio, calle, playa, parque municipal, polígono industrial, casco urbano, chalet, parcela, propiedad, terraza, balcón, azotea, plaza, fachada, en parque, inmobiliaria, piso, nave industrial, pleno centro, centro de, casco antiguo',
     },
   },
   {

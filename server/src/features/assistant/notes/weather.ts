@@ -72,7 +72,7 @@ export const WEATHER_NOTES: Note[] = [
     citations: [APP_CITATION, KP_CITATION],
     en: {
       title: 'The Kp index',
-      text: `Kp measures geomagnetic disturbance from 0 to 9. When it is high, satellite positioning can be less reliable. Vencejo advises caution at ${cautionKp} and warns from ${highKp}, where NOAA’s storm scale starts. Then be ready to fly by hand and do not rely on return-to-home.\n\nNOAA forecasts about three days; later days use its rougher 27-day outlook.`,
+      text: `Kp measures geomagnetic disturbance from 0 to 9. When it is high, satellite positioning can be less reliable. Vencejo advises caution at ${cautionKp} and warns from ${highKp}, where NOAA’s storm scale starts. Then be ready to take manual control, and do not rely on return-to-home.\n\nNOAA forecasts about three days; later days use its rougher 27-day outlook.`,
       keywords:
         'kp, k index, geomagnetic, solar storm, solar flare, solar activity, magnetic, magnetic storm, space weather, gps, gnss, satellite, compass, aurora',
     },

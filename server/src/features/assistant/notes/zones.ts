@@ -25,7 +25,7 @@ export const ZONE_NOTES: Note[] = [
       title: 'Controlled airspace',
       text: 'In controlled airspace or a flight information zone (FIZ), no coordination is needed if you stay in sight, at 60 m or lower and outside every aerodrome and heliport zone. Otherwise coordinate with air traffic services, and file a flight plan unless they waive it.\n\nA TMA usually starts far above a drone, so go by its floor.',
       keywords:
-        'controlled airspace, ctr, atz, tma, fiz, atc, air traffic, control zone, control tower, 60 m, file flight plan, controller, tower, cta, call tower',
+        'controlled airspace, ctr, atz, tma, fiz, atc, air traffic, control zone, control tower, 60 m, file flight plan, tower, cta, call tower',
     },
     es: {
       title: 'Espacio aéreo controlado',
@@ -47,7 +47,7 @@ export const ZONE_NOTES: Note[] = [
       title: 'Aeropuertos, aeródromos y helipuertos',
       text: 'Dentro de sus zonas, coordina antes con el gestor y, si lo hay, con el servicio de tránsito aéreo.\n\nEn un aeródromo público o militar, la zona parte del suelo hasta 6 km desde cada cabecera y 5 km a cada lado, y de 45 m hasta 10 km y 7,5 km. En los de uso restringido son 3 × 3 km y después 5 × 4,5 km. En helipuertos, 2,5 km y después 3,3 km a partir de 90 m.\n\nEn un campo de aeromodelismo, habla con el club.',
       keywords:
-        'aeropuerto, aeródromo, pista de aterrizaje, helipuerto, hospital, aeromodelismo, ultraligeros, de aeropuerto, barajas, prat, elipuerto, areopuerto, aviones',
+        'aeropuerto, aeródromo, pista de aterrizaje, helipuerto, hospital, aeromodelismo, ultraligeros, de aeropuerto, barajas, prat, elipuerto, aviones',
     },
   },
   {

@@ -10,18 +10,34 @@ const PHRASE_SEPARATOR = '_';
 const FIELD_BOOSTS = { keywords: 4, title: 1, text: 0.5 };
 /** Shorter words are too often one edit away from an unrelated word. */
 const MIN_CORRECTABLE_LENGTH = 5;
-const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MIN_LENGTH_FOR_TWO_EDITS = 10;
 /** Without a domain word, at least this share of a question's words must occur in the notes. */
 const MIN_KNOWN_WORD_SHARE = 0.5;
 /** Without a keyword, a note's text must hold this share of a question's words. */
 const MIN_TEXT_MATCH_SHARE = 0.65;
-/** A further note is returned only if it scores at least this share of the best one. */
-const MIN_RELATIVE_SCORE = 0.5;
+const MIN_RELATIVE_SCORE = 0.6;
 const MAX_NOTE_COUNT = 2;
 
-function isRelevantResult({ match, terms }: SearchResult, topicStemCount: number): boolean {
-  const hasKeyword = Object.values(match).some(fields => fields.includes('keywords'));
-  return hasKeyword || (terms.length > 1 && terms.length >= topicStemCount * MIN_TEXT_MATCH_SHARE);
+function sortLetters(word: string): string {
+  return word.split('').sort().join('');
+}
+
+function listMatchedKeywords({ match, terms }: SearchResult): string[] {
+  return terms.filter(term => match[term]?.includes('keywords'));
+}
+
+function isRelevantResult(result: SearchResult, topicStemCount: number): boolean {
+  const minTermCount = Math.max(2, topicStemCount * MIN_TEXT_MATCH_SHARE);
+  return listMatchedKeywords(result).length > 0 || result.terms.length >= minTermCount;
+}
+
+/** Whether `result` scores nearly as well as `best`, or matches a topic that `best` does not mention. */
+function isComplementaryResult(result: SearchResult, best: SearchResult): boolean {
+  const coveredStems = best.terms.flatMap(term => term.split(PHRASE_SEPARATOR));
+  const hasOwnTopic = listMatchedKeywords(result).some(keyword =>
+    keyword.split(PHRASE_SEPARATOR).every(stem => !coveredStems.includes(stem)),
+  );
+  return hasOwnTopic || result.score >= best.score * MIN_RELATIVE_SCORE;
 }
 
 /** BM25 over one language's notes. A keyword phrase is indexed as a single term. */
@@ -74,14 +90,14 @@ export class NoteIndex {
     if (!this.isOnTopic(words)) return [];
     const topicStems = new Set(this.listTopicStems(words));
     const terms = new Set([...topicStems, ...this.listPhrases(words)]);
-    const results = this.noteIndex.search([...terms].join(' '), {
+    const [best, ...others] = this.noteIndex.search([...terms].join(' '), {
       boost: FIELD_BOOSTS,
       boostTerm: term => term.split(PHRASE_SEPARATOR).length,
       filter: result => isRelevantResult(result, topicStems.size),
     });
-    const minScore = (results[0]?.score ?? 0) * MIN_RELATIVE_SCORE;
-    return results
-      .filter(({ score }) => score >= minScore)
+    if (!best) return [];
+    const complements = others.filter(result => isComplementaryResult(result, best));
+    return [best, ...complements]
       .slice(0, MAX_NOTE_COUNT)
       .flatMap(({ id }) => this.notes[Number(id)] ?? []);
   }
@@ -114,10 +130,18 @@ export class NoteIndex {
       this.knownStems.has(stemWord(word))
     )
       return word;
-    const candidates = this.spellingIndex
-      .search(word, { fuzzy: word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2 })
-      .map(({ id }) => String(id));
-    return candidates.find(candidate => candidate[0] === word[0]) ?? word;
+    const findCandidates = (editCount: number): string[] =>
+      this.spellingIndex
+        .search(word, { fuzzy: editCount })
+        .map(({ id }) => String(id))
+        .filter(candidate => candidate[0] === word[0]);
+    // Levenshtein distance counts a transposition as two edits.
+    const transposition = findCandidates(2).find(
+      candidate => sortLetters(candidate) === sortLetters(word),
+    );
+    return (
+      transposition ?? findCandidates(word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2)[0] ?? word
+    );
   }
 
   private isOnTopic(words: string[]): boolean {
