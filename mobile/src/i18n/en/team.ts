@@ -2,7 +2,8 @@ export const team = {
   title: 'Team',
   report: 'Report on the team’s flights',
   loadFailed: 'The team could not be loaded',
-  lastCopy: 'No connection to the server. Last updated {{time}}.',
+  noConnection: 'No connection to the server',
+  lastCopy: 'Last updated {{time}}.',
   tabs: { approvals: 'Approvals', tasks: 'Tasks', members: 'Members', activity: 'Activity' },
   roles: { owner: 'Owner', admin: 'Admin', pilot: 'Pilot' },
   lapsed: {

@@ -4,7 +4,8 @@ export const team: typeof english = {
   title: 'Equipo',
   report: 'Informe de los vuelos del equipo',
   loadFailed: 'No se ha podido cargar el equipo',
-  lastCopy: 'Sin conexión con el servidor. Actualizado el {{time}}.',
+  noConnection: 'Sin conexión con el servidor',
+  lastCopy: 'Actualizado el {{time}}.',
   tabs: { approvals: 'Por aprobar', tasks: 'Tareas', members: 'Miembros', activity: 'Actividad' },
   roles: { owner: 'Titular', admin: 'Admin', pilot: 'Piloto' },
   lapsed: {

@@ -30,5 +30,12 @@ export function QueryPlaceholder({
 export function LastCopyBanner({ updatedAtMs }: { updatedAtMs: number }): ReactNode {
   const { t } = useTranslation();
   const time = useFormatter().formatDateTime(updatedAtMs);
-  return <Banner tone="neutral" icon={WifiOff} message={t('team.lastCopy', { time })} />;
+  return (
+    <Banner
+      tone="neutral"
+      icon={WifiOff}
+      title={t('team.noConnection')}
+      message={t('team.lastCopy', { time })}
+    />
+  );
 }

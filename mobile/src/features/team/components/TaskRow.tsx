@@ -1,6 +1,6 @@
 import type { TeamTask } from '@vencejo/core';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import Check from 'lucide-react-native/icons/check';
+import Pause from 'lucide-react-native/icons/pause';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -8,10 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { deleteTask, setTaskStatus } from '../../../api/team';
 import { CheckRow, Icon, IconButton, ListRow, Row, Stack } from '../../../components/ui';
 import { requestConfirmation } from '../../../feedback';
-import { useRootNavigation, useToday } from '../../../hooks';
-import { useFormatter } from '../../../i18n';
-import { useRecord } from '../../../store';
 import { useTeamRequest } from '../hooks/useTeamRequest';
+import { TaskDetails } from './TaskDetails';
 
 interface TaskRowProps {
   task: TeamTask;
@@ -22,22 +20,9 @@ interface TaskRowProps {
 
 export function TaskRow({ task, assigneeName, canComplete, canDelete }: TaskRowProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { navigate } = useRootNavigation();
   const runRequest = useTeamRequest();
-  const today = useToday();
-  const flight = useRecord('flight', task.flightId);
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
-  const { id, title, dueDate, status } = task;
-  const isOverdue = status === 'open' && dueDate !== null && dueDate < today;
-  const dueText =
-    dueDate &&
-    t(isOverdue ? 'team.tasks.overdue' : 'team.tasks.due', { date: formatter.formatDay(dueDate) });
-  const content = {
-    title,
-    subtitle: [assigneeName, task.flightTitle, dueText].filter(Boolean).join(' · '),
-    trailing: isOverdue && <Icon icon={CircleAlert} color="danger" />,
-  };
+  const { id, title, status } = task;
 
   async function saveStatus(isDone: boolean): Promise<void> {
     setPendingValue(isDone);
@@ -59,30 +44,34 @@ export function TaskRow({ task, assigneeName, canComplete, canDelete }: TaskRowP
   }
 
   return (
-    <Row gap="xs">
-      <Stack fill>
-        {canComplete ? (
-          <CheckRow {...content} value={pendingValue ?? status === 'done'} onChange={saveStatus} />
-        ) : (
-          <ListRow {...content} />
+    <>
+      <Row gap="xs">
+        <Stack fill>
+          {canComplete ? (
+            <CheckRow
+              title={title}
+              subtitle={assigneeName}
+              value={pendingValue ?? status === 'done'}
+              onChange={saveStatus}
+            />
+          ) : (
+            <ListRow
+              leading={<Icon icon={status === 'done' ? Check : Pause} size={24} />}
+              title={title}
+              subtitle={assigneeName}
+            />
+          )}
+        </Stack>
+        {canDelete && (
+          <IconButton
+            icon={Trash}
+            color="textSecondary"
+            label={t('team.tasks.delete', { title })}
+            onPress={confirmAndDelete}
+          />
         )}
-      </Stack>
-      {flight && (
-        <IconButton
-          icon={MapPin}
-          color="accent"
-          label={t('team.tasks.openFlight', { title: flight.title })}
-          onPress={() => navigate('FlightDetails', { flightId: flight.id })}
-        />
-      )}
-      {canDelete && (
-        <IconButton
-          icon={Trash}
-          color="textSecondary"
-          label={t('team.tasks.delete', { title })}
-          onPress={confirmAndDelete}
-        />
-      )}
-    </Row>
+      </Row>
+      <TaskDetails task={task} />
+    </>
   );
 }

@@ -1,12 +1,15 @@
+import { formatCoordinates, getAreaCenter } from '@vencejo/core';
 import type { ApprovalDecision, approvalRequestSchema, Flight } from '@vencejo/core';
-import { useRef } from 'react';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Header, Screen } from '../../../components/common';
 import { FormTextField } from '../../../components/form';
 import type { SchemaForm } from '../../../components/form';
-import { Banner, Button, Row, Section } from '../../../components/ui';
+import { Banner, Button, ListCard, ListRow, Row, Section } from '../../../components/ui';
 import { StoredBriefing } from '../../briefing';
 import { FlightFacts, FlightHeading } from '../../flights';
 
@@ -56,6 +59,11 @@ export function FlightApprovalView({
 }: FlightApprovalViewProps): ReactNode {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = useFormState({ control });
+  const hasCommentError = errors.comment !== undefined;
+  useEffect(() => {
+    if (hasCommentError) scrollRef.current?.scrollToEnd();
+  }, [hasCommentError, submitCount]);
 
   function reviewFromTop(): void {
     scrollRef.current?.scrollTo({ y: 0 });
@@ -78,6 +86,13 @@ export function FlightApprovalView({
       footer={canDecide && footer}
     >
       <FlightHeading flight={flight} isUnderReview />
+      <ListCard>
+        <ListRow
+          icon={UserRound}
+          title={flight.pilotName || t('flights.fields.pilot')}
+          subtitle={`${flight.droneName} · ${formatCoordinates(getAreaCenter(flight.geometry))}`}
+        />
+      </ListCard>
       <StoredBriefing flight={flight} />
       <Section title={t('flights.plan')}>
         <FlightFacts flight={flight} />

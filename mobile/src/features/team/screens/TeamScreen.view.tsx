@@ -5,9 +5,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { Screen, TabHeader } from '../../../components/common';
 import { Banner, Button, IconButton, TabStrip } from '../../../components/ui';
 import { ActivityTab } from '../components/ActivityTab';
@@ -54,11 +55,17 @@ export function TeamView({
 }: TeamViewProps): ReactNode {
   const { t } = useTranslation();
   const [selectedTab, setSelectedTab] = useState<TeamTab>();
+  const scrollRef = useRef<ScrollView>(null);
   const team = teamQuery.data;
   const isManager = isTeamManager(user);
   const tabs = isManager ? MANAGER_TABS : PILOT_TABS;
   const defaultTab = team?.members.length === 1 ? 'members' : tabs[0];
   const tab = tabs.find(candidate => candidate === selectedTab) ?? defaultTab;
+
+  function selectTab(value: TeamTab): void {
+    setSelectedTab(value);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function getTabLabel(value: TeamTab): string {
     const label = t(`team.tabs.${value}`);
@@ -90,7 +97,7 @@ export function TeamView({
       <TabStrip
         options={tabs.map(value => ({ value, label: getTabLabel(value) }))}
         value={tab}
-        onChange={setSelectedTab}
+        onChange={selectTab}
       />
     </>
   );
@@ -103,6 +110,7 @@ export function TeamView({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={header}
       footer={
         isManager && team?.isActive && mainAction && <Button {...mainAction} disabled={!isOnline} />
