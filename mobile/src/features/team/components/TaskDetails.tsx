@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Row, Touchable } from '../../../components/ui';
+import { Badge, Row, Stack, Touchable } from '../../../components/ui';
 import { useRootNavigation, useToday } from '../../../hooks';
 import { useFormatter } from '../../../i18n';
 import { useRecord } from '../../../store';
@@ -13,7 +13,7 @@ import { sizes, spacing } from '../../../theme';
 
 function DueBadge({ dueDate }: { dueDate: string }): ReactNode {
   const { t } = useTranslation();
-  const date = useFormatter().formatDay(dueDate);
+  const date = useFormatter().formatInstant(dueDate, 'D MMM');
   const isOverdue = dueDate < useToday();
   return isOverdue ? (
     <Badge tone="danger" icon={CircleAlert} label={t('team.tasks.overdue', { date })} />
@@ -27,12 +27,17 @@ function FlightBadge({ flightId, title }: { flightId: string | null; title: stri
   const { t } = useTranslation();
   const { navigate } = useRootNavigation();
   const flight = useRecord('flight', flightId);
-  if (!flight) return <Badge icon={MapPin} label={title} />;
+  if (!flight)
+    return (
+      <Stack style={styles.flight}>
+        <Badge icon={MapPin} label={title} />
+      </Stack>
+    );
   return (
     <Touchable
       aria-label={t('team.tasks.openFlight', { title: flight.title })}
       onPress={() => navigate('FlightDetails', { flightId: flight.id })}
-      style={styles.link}
+      style={styles.flight}
     >
       <Badge tone="accent" icon={MapPin} label={flight.title} />
     </Touchable>
@@ -43,7 +48,7 @@ export function TaskDetails({ task }: { task: TeamTask }): ReactNode {
   const { status, dueDate, flightId, flightTitle } = task;
   if (status === 'done' || (!dueDate && !flightTitle)) return null;
   return (
-    <Row wrap style={styles.details}>
+    <Row style={styles.details}>
       {dueDate && <DueBadge dueDate={dueDate} />}
       {flightTitle && <FlightBadge flightId={flightId} title={flightTitle} />}
     </Row>
@@ -56,8 +61,6 @@ const styles = StyleSheet.create({
     marginLeft: spacing.xl + spacing.md,
     marginTop: -spacing.md,
     minHeight: sizes.touchTarget,
-    rowGap: 0,
-    alignContent: 'center',
   },
-  link: { maxWidth: '100%' },
+  flight: { flexShrink: 1, paddingVertical: spacing.sm },
 });

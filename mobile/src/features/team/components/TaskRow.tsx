@@ -1,6 +1,6 @@
 import type { TeamTask } from '@vencejo/core';
 import Check from 'lucide-react-native/icons/check';
-import Pause from 'lucide-react-native/icons/pause';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -56,7 +56,7 @@ export function TaskRow({ task, assigneeName, canComplete, canDelete }: TaskRowP
             />
           ) : (
             <ListRow
-              leading={<Icon icon={status === 'done' ? Check : Pause} size={24} />}
+              leading={<Icon icon={status === 'done' ? Check : CirclePause} size={24} />}
               title={title}
               subtitle={assigneeName}
             />
