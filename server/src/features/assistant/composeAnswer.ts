@@ -1,3 +1,4 @@
+import { listAttributions } from '@vencejo/core';
 import type { AssistantAnswer, FlightCheck, Language } from '@vencejo/core';
 import { describeFlightCheck } from './flightCheck/describeFlightCheck';
 import { MESSAGES } from './messages';
@@ -14,9 +15,7 @@ export interface AnswerMaterial {
 function listSources({ language, notes, flightCheck }: AnswerMaterial): string[] {
   const citations = notes.flatMap(note => note.citations);
   if (flightCheck?.weather?.updatedAt) citations.push(FORECAST_CITATION, KP_CITATION);
-  const attributions = Object.values(flightCheck?.airspace.layers ?? {}).flatMap(
-    state => state.attribution ?? [],
-  );
+  const attributions = listAttributions(flightCheck?.airspace.layers ?? {});
   return [...new Set([...citations.map(citation => citation[language]), ...attributions])];
 }
 
