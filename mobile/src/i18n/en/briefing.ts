@@ -11,7 +11,7 @@ export const briefing = {
   moreFindings: '{{first}} (+{{count}} more)',
   noFindings: {
     drone: 'Its class suits the category and no maintenance is overdue.',
-    paperwork: 'Nothing is missing from your records for that day.',
+    paperwork: 'Nothing on record is missing or expired for that day.',
   },
   notRecorded: 'Not recorded when the flight was submitted.',
   findings: {

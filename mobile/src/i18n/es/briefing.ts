@@ -13,7 +13,7 @@ export const briefing: typeof english = {
   moreFindings: '{{first}} (y {{count}} más)',
   noFindings: {
     drone: 'Su clase sirve para la categoría y no tiene mantenimiento vencido.',
-    paperwork: 'No falta nada en tus registros para ese día.',
+    paperwork: 'Según los registros, no falta ni caduca nada para ese día.',
   },
   notRecorded: 'No se registró al enviar el vuelo.',
   findings: {
