@@ -118,7 +118,7 @@ test('a flight that moved after filing is flagged, and a new notice keeps the ol
   });
   await app.launch();
   await openFromMore(app, 'Permits');
-  await app.getButton(/The flight changed after you notified/).click();
+  await app.getText(/The flight changed after you notified/).click();
   await expect(app.getField(app.t('permits.reference'))).toHaveValue(REFERENCE);
   await app.getButton(app.t('permits.add')).click();
   await app.getButton(app.t('permits.recordReference')).click();

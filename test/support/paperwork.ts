@@ -36,10 +36,11 @@ export async function readSharedPdf(
   ]);
   if (process.env.SCREENSHOTS_DIR)
     await download.saveAs(`${process.env.SCREENSHOTS_DIR}/${download.suggestedFilename()}`);
-  const pdf = await getDocumentProxy(new Uint8Array(await readFile(await download.path())));
+  const content = await readFile(await download.path());
+  const pdf = await getDocumentProxy(new Uint8Array(content));
   await dialog.getByRole('button').click();
   const pages = (await extractText(pdf)).text.map(page => page.replace(/\s+/g, ' '));
-  return { pdf, pages, text: pages.join(' ') };
+  return { content, pdf, pages, text: pages.join(' ') };
 }
 
 export async function createReport(app: AppDriver) {

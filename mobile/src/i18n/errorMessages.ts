@@ -17,7 +17,8 @@ export function describeError(error: unknown): string {
 
 /** Maps zod's built-in issues to `code` or `code:limit`. Core's own issues already carry a code. */
 export function getValidationCode(issue: z.core.$ZodRawIssue): string {
-  if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
+  if (issue.input === undefined || issue.input === null || issue.input === '')
+    return issue.code === 'invalid_value' ? 'choiceRequired' : 'required';
   if (issue.code === 'too_small') return `tooSmall:${issue.minimum}`;
   if (issue.code === 'too_big')
     return `${issue.origin === 'string' ? 'tooLong' : 'tooLarge'}:${issue.maximum}`;

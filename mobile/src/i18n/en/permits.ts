@@ -88,6 +88,7 @@ export const permits = {
     'This drone needs no operator registration in this category, so the notice is not compulsory unless you must register for another reason.',
   teamOperator:
     'The operator’s details are those of your profile. If your team is the operator, enter the team’s in the form.',
+  tooLate: 'Less than five days’ notice. Move the flight and file for the new date.',
   changedSinceCopy:
     'The flight has changed since you copied its details. Copy them again before you file.',
   offlineHint: 'Connect to pre-fill the form. You can record a reference now.',

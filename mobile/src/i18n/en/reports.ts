@@ -37,7 +37,7 @@ export const reports = {
   },
   document: {
     byline: 'Made by {{name}} on {{date}}',
-    origin: 'Made from the records kept in Vencejo. It is not an official document.',
+    origin: 'Not an official document. Times are local.',
     operator: 'Operator {{number}}',
     operatorNumber: 'Operator number',
     flights: 'Flights',

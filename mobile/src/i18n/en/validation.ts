@@ -1,6 +1,7 @@
 /** Keyed by the codes that core's schemas report. */
 export const validation = {
   required: 'Fill in this field.',
+  choiceRequired: 'Choose an option.',
   invalid: 'Check this value.',
   invalidNumber: 'Enter a number with no thousands separator, such as 1200 or 12.5.',
   notInteger: 'Enter a whole number.',

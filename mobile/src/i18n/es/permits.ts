@@ -80,6 +80,7 @@ export const permits: typeof english = {
     'Este dron no exige registro de operador en esta categoría, así que la comunicación no es obligatoria, salvo que debas registrarte por otro motivo.',
   teamOperator:
     'Los datos del operador son los de tu perfil. Si el operador es tu equipo, pon los suyos en el formulario.',
+  tooLate: 'Fuera de plazo. Retrasa el vuelo y comunica la nueva fecha.',
   changedSinceCopy:
     'El vuelo ha cambiado desde que copiaste sus datos. Cópialos de nuevo antes de presentarla.',
   offlineHint: 'Conéctate para rellenar el formulario. El número de referencia puedes anotarlo ya.',

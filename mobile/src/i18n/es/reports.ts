@@ -42,7 +42,7 @@ export const reports: typeof english = {
   },
   document: {
     byline: 'Generado por {{name}} el {{date}}',
-    origin: 'Generado con los registros guardados en Vencejo. No es un documento oficial.',
+    origin: 'Documento no oficial. Horas locales.',
     operator: 'Operador {{number}}',
     operatorNumber: 'Número de operador',
     flights: 'Vuelos',

@@ -2,6 +2,7 @@ import type { validation as english } from '../en/validation';
 
 export const validation: typeof english = {
   required: 'Rellena este campo.',
+  choiceRequired: 'Elige una opción.',
   invalid: 'Revisa este valor.',
   invalidNumber: 'Escribe un número sin separador de miles, como 1200 o 12,5.',
   notInteger: 'Escribe un número entero.',

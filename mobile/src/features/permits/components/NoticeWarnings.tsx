@@ -16,7 +16,14 @@ export function NoticeWarnings({ flight }: { flight: Flight }): ReactNode {
   return (
     <>
       {finding.level === 'high' && (
-        <Banner tone="danger" message={describeFinding(finding, formatter)} />
+        <Banner
+          tone="danger"
+          message={
+            finding.code === 'noticeLate'
+              ? t('permits.tooLate')
+              : describeFinding(finding, formatter)
+          }
+        />
       )}
       {permitInPreparation && hasFlightChangedSinceFiling(flight, permitInPreparation) && (
         <Banner tone="warning" message={t('permits.changedSinceCopy')} />

@@ -1,8 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Button, FieldMessage, Row, Stack, Text } from '../../../components/ui';
 import { useUser } from '../../../store';
+import { spacing } from '../../../theme';
 import { SIGNING_STEPS } from '../formSections';
 import type { Prefill } from '../hooks/usePrefill';
 
@@ -31,7 +33,9 @@ export function SignStep({ prefill }: { prefill: Prefill }): ReactNode {
       <Stack gap="md">
         {SIGNING_STEPS.map((step, index) => (
           <Row key={step} gap="md" align="flex-start">
-            <Badge tone="accent" label={String(index + 1)} />
+            <Row justify="center" style={styles.stepNumber}>
+              <Badge tone="accent" label={String(index + 1)} />
+            </Row>
             <Text>{t(`permits.signing.${step}`)}</Text>
           </Row>
         ))}
@@ -40,3 +44,5 @@ export function SignStep({ prefill }: { prefill: Prefill }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ stepNumber: { minWidth: spacing.xl } });

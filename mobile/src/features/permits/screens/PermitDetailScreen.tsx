@@ -23,7 +23,7 @@ export function PermitDetailScreen({ route, navigation }: ScreenProps<'PermitDet
       flight={flight}
       permitId={permit.id}
       control={form.control}
-      needsNewNotice={finding !== null}
+      needsNewNotice={finding?.code === 'noticeOutdated' || finding?.code === 'noticeRefused'}
       onPrepareNewNotice={() => navigation.replace('PermitWizard', { flightId: flight.id })}
       onSubmit={form.handleSubmit(values =>
         editor

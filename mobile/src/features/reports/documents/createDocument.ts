@@ -56,15 +56,13 @@ export function createDocument(
           <b>Vencejo</b>
           <small>${byline}</small>
         </header>
+        <small>${i18n.t('reports.document.origin')} ${i18n.t('common.guidance')}</small>
         <div class="title">
           <b>${kindName}</b>
           <h1>${subject}</h1>
           <p>${subtitle}</p>
         </div>
         <main>${body}</main>
-        <footer>
-          <small>${i18n.t('reports.document.origin')} ${i18n.t('common.guidance')}</small>
-        </footer>
       </body>
     </html>`;
   // User text stays out of the file name, whose length and characters the file system limits.

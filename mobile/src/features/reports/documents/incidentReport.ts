@@ -1,7 +1,7 @@
-import { compareFlightStarts, mayRequireOccurrenceReport } from '@vencejo/core';
+import { compareFlightStarts } from '@vencejo/core';
 import type { FileRef, Incident } from '@vencejo/core';
 import { i18n } from '../../../i18n/i18n';
-import { renderCaption, renderFacts, renderNotice, renderSection, renderUserText } from './blocks';
+import { renderCaption, renderFacts, renderSection, renderUserText } from './blocks';
 import { createDocument } from './createDocument';
 import type { DocumentContext, PrintableDocument } from './createDocument';
 import { renderFlightTable } from './flightTables';
@@ -64,10 +64,6 @@ function renderIncident(
       },
     ]),
     renderUserText(incident.description),
-    mayRequireOccurrenceReport(incident) &&
-      renderNotice('warning', i18n.t('incidents.occurrence.title'), [
-        i18n.t('incidents.occurrence.message'),
-      ]),
     renderLinkedFlights(context, incident),
     renderAttachments(incident.attachments, photoUris),
   ];

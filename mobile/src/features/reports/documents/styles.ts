@@ -34,6 +34,7 @@ export const DOCUMENT_STYLES = html`<style>
   header {
     display: flex;
     align-items: center;
+    margin-bottom: 5px;
     padding-bottom: 8px;
     border-bottom: 2px solid ${colors.accent};
   }
@@ -51,6 +52,11 @@ export const DOCUMENT_STYLES = html`<style>
   h2 {
     font-size: 15px;
   }
+  section > h3 {
+    margin-top: 12px;
+    font-size: 11px;
+    color: ${colors.textSecondary};
+  }
   h1,
   h2,
   h3 {
@@ -62,21 +68,15 @@ export const DOCUMENT_STYLES = html`<style>
     font-weight: normal;
     color: ${colors.textSecondary};
   }
-  section,
-  footer {
+  section {
     margin-top: 22px;
   }
   main > div,
   section > * + * {
     margin-top: 8px;
   }
-  footer {
-    padding-top: 8px;
-    border-top: 1px solid ${colors.border};
-  }
   tr,
   figure,
-  footer,
   .notice,
   .statistics,
   .unbroken {
