@@ -60,6 +60,11 @@ function listPathsContaining(disk: Map<string, string>, text: string) {
 }
 
 describe('online', () => {
+  test('loadZones downloads the cells that are not stored', async () => {
+    const zones = await openClient().cache.loadZones(RESTRICTED_AREA);
+    expect(zones.map(zone => zone.properties.name)).toContain(SAMPLE_SITES.restricted.name);
+  });
+
   test('zones loaded for a second area are used without a restart', async () => {
     const client = openClient();
     expect((await client.checkArea(CLEAR_AREA)).verdict).toBe('no_published_restriction');

@@ -11,6 +11,7 @@ import { TileStorage } from './TileStorage';
 import type { CacheFiles, DataFiles } from './TileStorage';
 
 const MAX_CACHE_SIZE_BYTES = 64 * BYTES_PER_MB;
+const LOAD_ZONES_TIMEOUT_MS = 8000;
 const MAX_SUBSTITUTE_TILE_COUNT = 24;
 
 /** Escapes like `encodeURIComponent`, without the `%` that native file APIs may decode. */
@@ -81,10 +82,20 @@ export class AirspaceCache {
     this.storage.pinnedKeys = new Set(tiles.map(tile => tile.key));
   }
 
-  /** The stored full-precision zones of the cells around `area`. Makes no request. */
-  async readZones(area: FlightArea): Promise<ZoneFeature[]> {
+  /**
+   * The full-precision zones of the cells around `area`, for drawing. Stored cells are used at any
+   * age; the others are downloaded, or omitted if that fails.
+   */
+  async loadZones(area: FlightArea): Promise<ZoneFeature[]> {
+    const tiles = listAreaTiles(area);
     await this.storage.waitForWrites();
-    return this.readTileZones(listAreaTiles(area));
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), LOAD_ZONES_TIMEOUT_MS);
+    await Promise.allSettled(
+      tiles.map(tile => this.prefetchTile(tile, Infinity, controller.signal)),
+    );
+    clearTimeout(timer);
+    return this.readTileZones(tiles);
   }
 
   /** Stored zones in `bbox`, from the tiles nearest to it in size. For drawing when offline. */

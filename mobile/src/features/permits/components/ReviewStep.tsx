@@ -41,7 +41,9 @@ export function ReviewStep({
           fill
           variant="secondary"
           label={t('permits.openFlight')}
-          onPress={() => navigation.navigate('FlightDetails', { flightId: flight.id })}
+          onPress={() =>
+            navigation.navigate('FlightDetails', { flightId: flight.id }, { pop: true })
+          }
         />
       </Row>
     </>

@@ -35,7 +35,8 @@ export function useReportExport(): ReportExport {
   async function createReport(request: ReportRequest): Promise<PrintableDocument> {
     switch (request.kind) {
       case 'flight': {
-        const zones = await airspaceCache.readZones(request.flight.geometry);
+        const { geometry, zoneHits } = request.flight;
+        const zones = zoneHits.length > 0 ? await airspaceCache.loadZones(geometry) : [];
         return createFlightReport(context, request.flight, zones);
       }
       case 'logbook':
