@@ -107,6 +107,16 @@ test('dragging the sheet up reveals the hit list', async ({ app, page, planner }
   await app.saveScreenshot('planner-expanded');
 });
 
+test('collapsing a scrolled sheet shows the verdict again', async ({ page, planner }) => {
+  await planner.openAt(aerodromeRing.position);
+  await planner.banner.click();
+  await page.getByTestId('zone-row').first().hover();
+  await page.mouse.wheel(0, 400);
+  await expect(planner.banner).not.toBeInViewport();
+  await planner.dragBy(page.getByTestId('sheet-handle'), [0, 500]);
+  await expect(planner.banner).toBeInViewport({ ratio: 1 });
+});
+
 test('a hidden layer stays hidden after a restart and is still checked', async ({
   app,
   page,

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useRef, useState } from 'react';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LayoutChangeEvent } from 'react-native';
@@ -23,7 +24,7 @@ interface VerdictSheetProps {
 
 function SheetHandle(): ReactNode {
   return (
-    <View style={styles.handle}>
+    <View testID="sheet-handle" style={styles.handle}>
       <View style={styles.grabber} />
     </View>
   );
@@ -38,10 +39,16 @@ export function VerdictSheet({
 }: VerdictSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const toggleSheet = (): void => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1);
   useHardwareBack(isExpanded ? toggleSheet : undefined);
+
+  useEffect(() => {
+    // A sheet that collapses while scrolled would hide the summary.
+    if (!isExpanded) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isExpanded]);
 
   function handleSummaryLayout({ nativeEvent }: LayoutChangeEvent): void {
     if (!isExpanded) onCollapsedHeightChange(HANDLE_HEIGHT + nativeEvent.layout.height);
@@ -63,7 +70,7 @@ export function VerdictSheet({
       onAnimate={(_fromIndex, toIndex) => setIsExpanded(toIndex > 0)}
       onChange={index => setIsExpanded(index > 0)}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView ref={scrollRef}>
         <View onLayout={handleSummaryLayout} style={styles.summary}>
           {renderSummary(toggleSheet)}
           {/* The details end with their own notice. */}

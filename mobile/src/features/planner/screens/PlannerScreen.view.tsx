@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HitList, ZoneSheet } from '../../airspace';
@@ -32,6 +32,9 @@ export function PlannerScreenView({
 }: PlannerScreenViewProps): ReactNode {
   const { editor, map, site, location, settings, airspace, earlierFlights, isSaving } = planner;
   const [sheetHeight, setSheetHeight] = useState(ESTIMATED_SHEET_HEIGHT);
+  // The list is costly to render, so during a drag it yields to the banner and the size.
+  const listedResult = useDeferredValue(airspace);
+  const hitList = useMemo(() => listedResult && <HitList result={listedResult} />, [listedResult]);
 
   const topBar = (
     <MapTopBar
@@ -69,7 +72,7 @@ export function PlannerScreenView({
               onAdoptHeight={maxHeightM => settings.updateSettings({ maxHeightM })}
             />
           )}
-          details={airspace && <HitList result={airspace} />}
+          details={hitList}
         />
       </View>
       <PlanFooter
