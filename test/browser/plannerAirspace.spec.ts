@@ -102,18 +102,18 @@ test('a long press lists the zones without moving the circle', async ({ app, pla
 test('dragging the sheet up reveals the hit list', async ({ app, page, planner }) => {
   await planner.openAt(restricted.position);
   await expect(page.getByTestId('hits-yes')).not.toBeInViewport();
-  await planner.dragBy(planner.banner, [0, -450]);
+  await planner.dragBy(page.getByTestId('sheet-handle'), [0, -550]);
   await expect(page.getByTestId('hits-yes')).toBeInViewport();
   await app.saveScreenshot('planner-expanded');
 });
 
-test('collapsing a scrolled sheet shows the verdict again', async ({ page, planner }) => {
+test('collapsing a scrolled sheet shows the verdict again', async ({ app, page, planner }) => {
   await planner.openAt(aerodromeRing.position);
   await planner.banner.click();
   await page.getByTestId('zone-row').first().hover();
   await page.mouse.wheel(0, 400);
   await expect(planner.banner).not.toBeInViewport();
-  await planner.dragBy(page.getByTestId('sheet-handle'), [0, 500]);
+  await app.getButton(app.t('planner.showMap')).click({ position: { x: 100, y: 20 } });
   await expect(planner.banner).toBeInViewport({ ratio: 1 });
 });
 

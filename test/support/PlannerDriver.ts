@@ -91,7 +91,7 @@ export class PlannerDriver {
     await target.hover();
     const box = (await target.boundingBox())!;
     await mouse.down();
-    await mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 5 });
+    await mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 25 });
     await mouse.up();
   }
 

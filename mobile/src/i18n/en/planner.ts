@@ -3,6 +3,7 @@ export const planner = {
   notamPortal: 'NOTAM portal',
   undo: 'Undo',
   clearPolygon: 'Clear the polygon',
+  showMap: 'Show the map',
   showArea: 'Show',
   cornerCount_one: '{{count}} corner',
   cornerCount_other: '{{count}} corners',

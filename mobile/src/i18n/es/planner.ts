@@ -5,6 +5,7 @@ export const planner: typeof english = {
   notamPortal: 'Portal NOTAM',
   undo: 'Deshacer',
   clearPolygon: 'Borrar el polígono',
+  showMap: 'Ver el mapa',
   showArea: 'Ver',
   cornerCount_one: '{{count}} vértice',
   cornerCount_other: '{{count}} vértices',

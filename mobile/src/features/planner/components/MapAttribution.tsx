@@ -1,3 +1,4 @@
+import { listAttributions } from '@vencejo/core';
 import type { LayerStates } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { MAX_CONTROL_FONT_SCALE } from './floatingStyles';
 
 export function MapAttribution({ layers }: { layers: LayerStates }): ReactNode {
   const { t } = useTranslation();
-  const zoneCredits = new Set(Object.values(layers).flatMap(layer => layer.attribution ?? []));
   return (
     <Text
       variant="caption"
@@ -16,7 +16,7 @@ export function MapAttribution({ layers }: { layers: LayerStates }): ReactNode {
       maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       style={styles.attribution}
     >
-      {[t('planner.map.attribution'), ...zoneCredits].join(' · ')}
+      {[t('planner.map.attribution'), ...listAttributions(layers)].join(' · ')}
     </Text>
   );
 }

@@ -65,10 +65,10 @@ export function PlannerScreenView({
         <VerdictSheet
           collapsedHeight={sheetHeight}
           onCollapsedHeightChange={setSheetHeight}
-          renderSummary={toggleSheet => (
+          renderSummary={expandSheet => (
             <PlanVerdict
               result={airspace}
-              onPress={toggleSheet}
+              onPress={expandSheet}
               onAdoptHeight={maxHeightM => settings.updateSettings({ maxHeightM })}
             />
           )}
