@@ -14,6 +14,7 @@ import { writeRecord } from '../../server/src/features/sync/recordRepository';
 import { SAMPLE_ACCOUNTS } from './accounts';
 import type { SampleAccount } from './accounts';
 import { SAMPLE_HISTORIES, SAMPLE_JOBS } from './sampleData';
+import type { SampleHistory } from './sampleData';
 import { surveyJob } from './sampleFlight';
 import { seedHistory } from './seedHistory';
 import { seedTeam } from './seedTeam';
@@ -49,15 +50,15 @@ async function insertRecord<E extends Entity>(
   return { ...(fields as EntityFields<E>), id };
 }
 
-async function seedAccount(
+export async function seedAccount(
   context: AppContext,
   apiUrl: string,
-  key: keyof typeof SAMPLE_ACCOUNTS,
+  sampleAccount: SampleAccount,
+  history: SampleHistory,
   joinedTeamId?: string | null,
 ): Promise<Session> {
-  const { name, language } = SAMPLE_ACCOUNTS[key];
-  const history = SAMPLE_HISTORIES[key];
-  const session = await createAccount(context, SAMPLE_ACCOUNTS[key]);
+  const { name, language } = sampleAccount;
+  const session = await createAccount(context, sampleAccount);
   const profile = {
     name,
     language,
@@ -88,14 +89,28 @@ async function seedAccount(
   return session;
 }
 
+export async function seedTeamAccounts(
+  context: AppContext,
+  apiUrl: string,
+  accounts: Record<'owner' | 'member', SampleAccount>,
+): Promise<void> {
+  const owner = await seedAccount(context, apiUrl, accounts.owner, SAMPLE_HISTORIES.owner);
+  await context.db.update(teams).set({ name: TEAM_NAME }).where(eq(teams.ownerId, owner.user.id));
+  const member = await seedAccount(
+    context,
+    apiUrl,
+    accounts.member,
+    SAMPLE_HISTORIES.member,
+    owner.user.teamId,
+  );
+  await seedTeam(context, owner.user.id, member.user.id);
+}
+
 /** Creates the sample accounts, unless any of them exists. */
 export async function seedDatabase(context: AppContext, apiUrl: string): Promise<void> {
   const emails = Object.values(SAMPLE_ACCOUNTS).map(account => account.email);
   if ((await context.db.$count(users, inArray(users.email, emails))) > 0) return;
-  await seedAccount(context, apiUrl, 'free');
-  await seedAccount(context, apiUrl, 'pro');
-  const owner = await seedAccount(context, apiUrl, 'owner');
-  await context.db.update(teams).set({ name: TEAM_NAME }).where(eq(teams.ownerId, owner.user.id));
-  const member = await seedAccount(context, apiUrl, 'member', owner.user.teamId);
-  await seedTeam(context, owner.user.id, member.user.id);
+  await seedAccount(context, apiUrl, SAMPLE_ACCOUNTS.free, SAMPLE_HISTORIES.free);
+  await seedAccount(context, apiUrl, SAMPLE_ACCOUNTS.pro, SAMPLE_HISTORIES.pro);
+  await seedTeamAccounts(context, apiUrl, SAMPLE_ACCOUNTS);
 }
