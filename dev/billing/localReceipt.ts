@@ -1,4 +1,4 @@
-import { PAID_PLAN_IDS } from '@vencejo/core';
+import { idSchema, PAID_PLAN_IDS } from '@vencejo/core';
 import type { PaidPlanId, StoreReceipt } from '@vencejo/core';
 
 export function createLocalReceipt(plan: PaidPlanId, userId: string): StoreReceipt {
@@ -6,7 +6,8 @@ export function createLocalReceipt(plan: PaidPlanId, userId: string): StoreRecei
 }
 
 export function parseLocalReceipt(receipt: string): { plan: PaidPlanId; userId: string } | null {
-  const [prefix, planId, userId] = receipt.split(':');
+  const [prefix, planId, accountId] = receipt.split(':');
+  const userId = idSchema.safeParse(accountId).data;
   const plan = PAID_PLAN_IDS.find(candidate => candidate === planId);
   return prefix === 'local' && plan && userId ? { plan, userId } : null;
 }
