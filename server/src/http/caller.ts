@@ -1,12 +1,20 @@
+import type { User } from '@vencejo/core';
 import type { Response } from 'express';
 
-export function setCallerId(response: Response, userId: string): void {
-  response.locals.callerId = userId;
+export function setCaller(response: Response, user: User): void {
+  response.locals.caller = user;
 }
 
-/** The authenticated user's id. Available in every handler of a feature's `router`. */
+/**
+ * The authenticated user as of the request's start, in any handler of a feature's `router`.
+ * A write must use the user that `lockAccount` returns instead.
+ */
+export function getCaller(response: Response): User {
+  const caller: User | undefined = response.locals.caller;
+  if (!caller) throw new Error('getCaller was called on a public route');
+  return caller;
+}
+
 export function getCallerId(response: Response): string {
-  const callerId: unknown = response.locals.callerId;
-  if (typeof callerId !== 'string') throw new Error('getCallerId was called on a public route');
-  return callerId;
+  return getCaller(response).id;
 }

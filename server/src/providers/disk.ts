@@ -11,6 +11,8 @@ export interface FileLocation {
 
 const DIRECTORY_MODE = 0o700;
 const FILE_MODE = 0o600;
+/** Large chunks shorten the copy, during which the account is locked. */
+const COPY_CHUNK_BYTES = 2 ** 20;
 
 function ignoreMissingPath(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') throw error;
@@ -48,10 +50,14 @@ export class DiskStorage {
     const path = this.getPath(location);
     await mkdir(dirname(path), { recursive: true, mode: DIRECTORY_MODE });
     try {
-      await writeFile(path, source.createReadStream({ start: 0 }), {
-        mode: FILE_MODE,
-        flush: true,
-      });
+      await writeFile(
+        path,
+        source.createReadStream({ start: 0, highWaterMark: COPY_CHUNK_BYTES }),
+        {
+          mode: FILE_MODE,
+          flush: true,
+        },
+      );
     } catch (error) {
       await this.removeFile(location);
       throw error;

@@ -3,7 +3,7 @@ import { Router } from 'express';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/client';
 import { users } from '../../db/schema/users';
-import { getCallerId } from '../../http/caller';
+import { getCaller, getCallerId } from '../../http/caller';
 import type { ServerFeature, UserDataDeleter } from '../feature';
 import { loadAccount } from './loadAccount';
 import { lockAccount } from './lockAccount';
@@ -23,7 +23,7 @@ export function createAccountFeature(
   const router = Router();
 
   router.get('/account', async (_request, response) => {
-    const account = await loadAccount(context, getCallerId(response));
+    const account = await loadAccount(context, getCaller(response));
     response.set('Cache-Control', 'no-store').json(account);
   });
 

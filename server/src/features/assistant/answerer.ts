@@ -1,6 +1,5 @@
-import type { AssistantAnswer, AssistantQuestion } from '@vencejo/core';
+import type { AssistantAnswer, AssistantQuestion, User } from '@vencejo/core';
 import type { AppContext } from '../../context';
-import { loadUser } from '../account/loadUser';
 import type { WeatherLoader } from '../weather/service';
 import { composeAnswer } from './composeAnswer';
 import { checkFlight } from './flightCheck/checkFlight';
@@ -8,7 +7,7 @@ import { loadFlightRecords } from './flightCheck/flightRecords';
 import { answerWithModel } from './modelAnswer';
 import { searchNotes } from './search/searchNotes';
 
-type Answerer = (userId: string, question: AssistantQuestion) => Promise<AssistantAnswer>;
+type Answerer = (user: User, question: AssistantQuestion) => Promise<AssistantAnswer>;
 
 export function createAnswerer(context: AppContext, loadWeather: WeatherLoader): Answerer {
   const { db, logger, settings } = context;
@@ -19,8 +18,7 @@ export function createAnswerer(context: AppContext, loadWeather: WeatherLoader):
     ASSISTANT_TIMEOUT_MS: timeoutMs,
   } = settings;
 
-  return async (userId, question) => {
-    const user = await loadUser(db, userId);
+  return async (user, question) => {
     const flightRecords = question.flightId
       ? await loadFlightRecords(db, user, question.flightId)
       : null;
@@ -31,7 +29,12 @@ export function createAnswerer(context: AppContext, loadWeather: WeatherLoader):
     if (!origin) return composeAnswer(material);
     try {
       const server = { origin, apiKey, model, timeoutMs };
-      return await answerWithModel(context, server, { userId, question, material, flightRecords });
+      return await answerWithModel(context, server, {
+        userId: user.id,
+        question,
+        material,
+        flightRecords,
+      });
     } catch (error) {
       logger.warn({ err: error }, 'Model answer failed; answering from the notes');
       return composeAnswer(material);

@@ -1,17 +1,37 @@
 import { ASSISTANT_REQUEST_TIMEOUT_MS } from '@vencejo/core';
 import type { AssistantAnswer, AssistantExchange, AssistantHistoryPage } from '@vencejo/core';
-import { and, desc, eq, isNotNull, isNull, lt } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Database, Transaction } from '../../db/client';
 import { assistantExchanges as exchanges } from '../../db/schema/assistant';
 import type { ExchangeRow } from '../../db/schema/assistant';
 import { usageClaims } from '../../db/schema/usage';
+import { createPlaceholders, defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import { lockAccount } from '../account/lockAccount';
 import { claimMonthlyUsage } from '../plans/limits';
 
 type NewQuestion = Pick<ExchangeRow, 'userId' | 'questionId' | 'question' | 'flightId'>;
+
+const selectExchange = defineStatement('select_exchange', db =>
+  db
+    .select()
+    .from(exchanges)
+    .where(
+      and(
+        eq(exchanges.userId, sql.placeholder('userId')),
+        eq(exchanges.questionId, sql.placeholder('questionId')),
+      ),
+    ),
+);
+
+const insertReservation = defineStatement('insert_reservation', db =>
+  db
+    .insert(exchanges)
+    .values(createPlaceholders(['userId', 'questionId', 'question', 'flightId', 'askedAt']))
+    .returning(),
+);
 
 export function toExchange(row: ExchangeRow, answer: AssistantAnswer): AssistantExchange {
   const { questionId: id, question, flightId, askedAt } = row;
@@ -71,19 +91,13 @@ export function reserveQuestion(
     const user = await lockAccount(transaction, userId);
     const now = getNow();
     await deleteReservations(transaction, userId, buildExpiredCondition(now));
-    const [existingRow] = await transaction
-      .select()
-      .from(exchanges)
-      .where(and(eq(exchanges.userId, userId), eq(exchanges.questionId, questionId)));
+    const [existingRow] = await selectExchange(transaction, { userId, questionId });
     if (existingRow) {
       assertReplayable(existingRow, question);
       return existingRow;
     }
     await claimMonthlyUsage({ transaction, user, now }, 'questions', questionId);
-    const [row] = await transaction
-      .insert(exchanges)
-      .values({ ...question, askedAt: now })
-      .returning();
+    const [row] = await insertReservation(transaction, { ...question, askedAt: now });
     if (!row) throw new Error('The insert into assistant_exchanges returned no row');
     return row;
   });

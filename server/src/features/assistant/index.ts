@@ -1,10 +1,10 @@
 import { assistantQuestionSchema, MS_PER_MINUTE } from '@vencejo/core';
-import type { AssistantExchange, AssistantQuestion } from '@vencejo/core';
+import type { AssistantExchange, AssistantQuestion, User } from '@vencejo/core';
 import { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
-import { getCallerId } from '../../http/caller';
+import { getCaller, getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import { createRateLimit } from '../../http/rateLimit';
 import type { ServerFeature } from '../feature';
@@ -33,15 +33,17 @@ export function createAssistantFeature(
   const answerQuestion = createAnswerer(context, loadWeather);
 
   /** No lock or connection is held between the reservation and its outcome. */
-  async function runExchange(
-    userId: string,
-    question: AssistantQuestion,
-  ): Promise<AssistantExchange> {
+  async function runExchange(user: User, question: AssistantQuestion): Promise<AssistantExchange> {
     const { id: questionId = randomUUID(), text, flightId } = question;
-    const row = await reserveQuestion(context, { userId, questionId, question: text, flightId });
+    const row = await reserveQuestion(context, {
+      userId: user.id,
+      questionId,
+      question: text,
+      flightId,
+    });
     if (row.answer) return toExchange(row, row.answer);
     try {
-      const answer = await answerQuestion(userId, question);
+      const answer = await answerQuestion(user, question);
       await saveAnswer(db, row, answer);
       return toExchange(row, answer);
     } catch (error) {
@@ -54,9 +56,9 @@ export function createAssistantFeature(
 
   router.post('/assistant', async (request, response) => {
     const question = parseInput(assistantQuestionSchema, request.body);
-    const userId = getCallerId(response);
-    await enforceRateLimit(userId);
-    response.json(await runExchange(userId, question));
+    const user = getCaller(response);
+    await enforceRateLimit(user.id);
+    response.json(await runExchange(user, question));
   });
 
   router.get('/assistant/history', async (request, response) => {

@@ -1,22 +1,15 @@
 import { MS_PER_DAY } from '@vencejo/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Request, RequestHandler } from 'express';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/client';
 import { sessions } from '../../db/schema/auth';
-import { defineStatement } from '../../db/statement';
-import { setCallerId } from '../../http/caller';
+import { setCaller } from '../../http/caller';
 import { HttpError } from '../../http/errors';
 import { createToken, hashSecret } from '../../http/secrets';
+import { findSessionUser } from '../account/loadUser';
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * MS_PER_DAY;
-
-const selectSession = defineStatement('select_session', db =>
-  db
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-);
 
 function getSessionExpiry(context: AppContext): Date {
   return new Date(context.getNow().getTime() + SESSION_IDLE_TIMEOUT_MS);
@@ -51,7 +44,7 @@ export async function deleteSession(context: AppContext, request: Request): Prom
 export function createAuthentication(context: AppContext): RequestHandler {
   return async (request, response, next) => {
     const tokenHash = hashBearerToken(context, request);
-    const [session] = await selectSession(context.db, { tokenHash });
+    const session = await findSessionUser(context.db, tokenHash);
     if (!session || session.expiresAt <= context.getNow()) {
       throw new HttpError(401, 'unauthenticated', 'The session is unknown or has expired');
     }
@@ -60,7 +53,7 @@ export function createAuthentication(context: AppContext): RequestHandler {
     if (expiresAt.getTime() - session.expiresAt.getTime() > MS_PER_DAY) {
       await context.db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
     }
-    setCallerId(response, session.userId);
+    setCaller(response, session.user);
     next();
   };
 }

@@ -6,6 +6,7 @@ import { parseInput } from '../../http/errors';
 import { createRateLimit } from '../../http/rateLimit';
 import type { StoreVerifiers } from '../../providers/stores';
 import { loadAccount } from '../account/loadAccount';
+import { loadUser } from '../account/loadUser';
 import type { ServerFeature } from '../feature';
 import { refreshPurchases } from './refreshPurchases';
 import { verifyPurchase } from './verifyPurchase';
@@ -29,7 +30,7 @@ export function createBillingFeature(
     const userId = getCallerId(response);
     await limitVerifications(userId);
     await verifyPurchase(context, verifiers, userId, receipt);
-    response.json(await loadAccount(context, userId));
+    response.json(await loadAccount(context, await loadUser(context.db, userId)));
   });
 
   return {

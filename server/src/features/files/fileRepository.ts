@@ -1,26 +1,25 @@
+import type { User } from '@vencejo/core';
 import { and, eq, isNull, notExists } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { fileLinks, files } from '../../db/schema/files';
 import type { FileRow } from '../../db/schema/files';
 import { records } from '../../db/schema/records';
-import { loadUser } from '../account/loadUser';
 import type { LockedAccount } from '../plans/limits';
 import { canReadRecord } from '../sync/access';
 
 /** A file is readable by its uploader and by the readers of the records that it is linked to. */
 export async function findReadableFile(
   db: Queryable,
-  userId: string,
+  user: User,
   storageKey: string,
 ): Promise<FileRow | undefined> {
   const [file] = await db
     .select()
     .from(files)
     .where(and(eq(files.storageKey, storageKey), isNull(files.releasedAt)));
-  if (!file || file.ownerId === userId) return file;
+  if (!file || file.ownerId === user.id) return file;
 
-  const user = await loadUser(db, userId);
   const links = await db
     .select({ record: records })
     .from(fileLinks)

@@ -1,7 +1,7 @@
 import { idSchema } from '@vencejo/core';
 import { Router } from 'express';
 import type { AppContext } from '../../context';
-import { getCallerId } from '../../http/caller';
+import { getCaller, getCallerId } from '../../http/caller';
 import { HttpError } from '../../http/errors';
 import type { DiskStorage } from '../../providers/disk';
 import { findReadableFile } from './fileRepository';
@@ -25,7 +25,7 @@ export function createFilesRouter(context: AppContext, disk: DiskStorage): Route
   router.get('/files/:key', async (request, response) => {
     const storageKey = idSchema.safeParse(request.params.key).data;
     const file =
-      storageKey && (await findReadableFile(context.db, getCallerId(response), storageKey));
+      storageKey && (await findReadableFile(context.db, getCaller(response), storageKey));
     if (!file) throw new HttpError(404, 'not_found', 'No such file');
     response.sendFile(disk.getPath(file), {
       // FILES_DIR may be inside a hidden directory.

@@ -1,10 +1,9 @@
 import { permitSummaryMailSchema } from '@vencejo/core';
 import { Router } from 'express';
 import type { AppContext } from '../../context';
-import { getCallerId } from '../../http/caller';
+import { getCaller } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import { createRateLimit } from '../../http/rateLimit';
-import { loadUser } from '../account/loadUser';
 import type { ServerFeature } from '../feature';
 import { composeSummaryMail } from './messages';
 
@@ -20,7 +19,7 @@ export function createPermitsFeature(context: AppContext): ServerFeature {
 
   router.post('/permits/summary-mail', async (request, response) => {
     const input = parseInput(permitSummaryMailSchema, request.body);
-    const user = await loadUser(context.db, getCallerId(response));
+    const user = getCaller(response);
     await limitMails(user.id);
     await context.mailer.sendMail({
       ...composeSummaryMail(input.language ?? user.language, input),

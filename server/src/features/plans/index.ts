@@ -1,7 +1,7 @@
 import { reportClaimSchema } from '@vencejo/core';
 import { Router } from 'express';
 import type { AppContext } from '../../context';
-import { getCallerId } from '../../http/caller';
+import { getCaller } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import { loadAccount } from '../account/loadAccount';
 import { lockAccount } from '../account/lockAccount';
@@ -13,12 +13,12 @@ export function createPlansFeature(context: AppContext): ServerFeature {
 
   router.post('/reports', async (request, response) => {
     const { id } = parseInput(reportClaimSchema, request.body);
-    const userId = getCallerId(response);
+    const caller = getCaller(response);
     await context.db.transaction(async transaction => {
-      const user = await lockAccount(transaction, userId);
+      const user = await lockAccount(transaction, caller.id);
       await claimMonthlyUsage({ transaction, user, now: context.getNow() }, 'reports', id);
     });
-    response.json(await loadAccount(context, userId));
+    response.json(await loadAccount(context, caller));
   });
 
   return { router };

@@ -6,7 +6,7 @@ import {
 } from '@vencejo/core';
 import { Router } from 'express';
 import type { AppContext } from '../../context';
-import { getCallerId } from '../../http/caller';
+import { getCaller, getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import type { ServerFeature } from '../feature';
 import { pullRecords } from './pull';
@@ -24,7 +24,7 @@ export function createSyncFeature(
     const query = parseInput(pullRequestSchema, request.query);
     response
       .set('Cache-Control', 'no-store')
-      .json(await pullRecords(context, getCallerId(response), query));
+      .json(await pullRecords(context, getCaller(response), query));
   });
 
   router.post('/sync', async (request, response) => {

@@ -1,6 +1,5 @@
-import type { PullRequest, PullResponse, ResetReason } from '@vencejo/core';
+import type { PullRequest, PullResponse, ResetReason, User } from '@vencejo/core';
 import type { AppContext } from '../../context';
-import { loadUser } from '../account/loadUser';
 import { loadUsage } from '../plans/usage';
 import { decodeCursor, encodeCursor, getMembershipKey } from './cursor';
 import type { Cursor } from './cursor';
@@ -30,12 +29,11 @@ async function findResetReason(
 /** Needs no lock: a write that commits later has a version beyond every position returned. */
 export async function pullRecords(
   context: AppContext,
-  userId: string,
+  user: User,
   request: PullRequest,
 ): Promise<PullResponse> {
   const { db } = context;
   const cursor = request.since ? decodeCursor(request.since) : null;
-  const user = await loadUser(db, userId);
   const [heads, usage] = await Promise.all([
     loadStreamHeads(db, user),
     loadUsage(db, user, context.getNow()),

@@ -12,12 +12,12 @@ import type { TeamScope } from './teamScope';
 
 export async function loadTeamOverview({ db, getNow }: AppContext, user: User): Promise<Team> {
   const team = await loadTeam(db, user.teamId);
-  return {
-    ...team,
-    members: await listMembers(db, team.id),
-    invites: isTeamManager(user) ? await listSentInvites(db, team.id, getNow()) : [],
-    tasks: await listTasks(db, team.id, user),
-  };
+  const [members, invites, tasks] = await Promise.all([
+    listMembers(db, team.id),
+    isTeamManager(user) ? listSentInvites(db, team.id, getNow()) : [],
+    listTasks(db, team.id, user),
+  ]);
+  return { ...team, members, invites, tasks };
 }
 
 export async function renameTeam(scope: TeamScope, name: string): Promise<void> {

@@ -13,10 +13,9 @@ import { Router } from 'express';
 import type { Request, RequestHandler } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
-import { getCallerId } from '../../http/caller';
+import { getCaller, getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import { createRateLimit } from '../../http/rateLimit';
-import { loadUser } from '../account/loadUser';
 import { loadActivityPage } from './activity';
 import { decideFlight } from './approvals';
 import { loadUnreadableDroneMinutes } from './droneMinutes';
@@ -70,8 +69,7 @@ export function createTeamRouter(context: AppContext): Router {
     loadBody: (user: User, request: Request) => Promise<object>,
   ): void {
     router.get(path, async (request, response) => {
-      const user = await loadUser(context.db, getCallerId(response));
-      response.set('Cache-Control', 'no-store').json(await loadBody(user, request));
+      response.set('Cache-Control', 'no-store').json(await loadBody(getCaller(response), request));
     });
   }
 

@@ -2,6 +2,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/client';
 import { teams, users } from '../../db/schema/users';
+import { defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import { loadUser } from '../account/loadUser';
 import { lockAccount } from '../account/lockAccount';
@@ -15,14 +16,16 @@ export interface TeamScope extends LockedAccount {
   team: TeamRow;
 }
 
+const selectTeam = defineStatement('select_team', db =>
+  db
+    .select({ ...getTableColumns(teams), isActive: sql<boolean>`${users.plan} = 'business'` })
+    .from(teams)
+    .innerJoin(users, eq(users.id, teams.ownerId))
+    .where(eq(teams.id, sql.placeholder('teamId'))),
+);
+
 export async function loadTeam(db: Queryable, teamId: string | null): Promise<TeamRow> {
-  const [team] = teamId
-    ? await db
-        .select({ ...getTableColumns(teams), isActive: sql<boolean>`${users.plan} = 'business'` })
-        .from(teams)
-        .innerJoin(users, eq(users.id, teams.ownerId))
-        .where(eq(teams.id, teamId))
-    : [];
+  const [team] = await selectTeam(db, { teamId });
   if (!team) throw new HttpError(403, 'not_in_team', 'The caller is not a member of a team');
   return team;
 }
