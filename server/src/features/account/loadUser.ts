@@ -31,7 +31,7 @@ const selectSessionUser = defineStatement('select_session_user', db =>
 );
 
 /** Applies the effective plan: a member has Business while the team's owner does. */
-function toUser(row: { user: typeof users.$inferSelect; teamPlan: PlanId | null }): User {
+export function toUser(row: { user: typeof users.$inferSelect; teamPlan: PlanId | null }): User {
   const { id, email, name, operatorRegNo, phone, language, plan, teamId, role, createdAt } =
     row.user;
   return {

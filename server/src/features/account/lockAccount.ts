@@ -1,11 +1,19 @@
 import type { User } from '@vencejo/core';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { teams, users } from '../../db/schema/users';
 import { defineStatement } from '../../db/statement';
-import { loadUser } from './loadUser';
+import { loadUser, toUser } from './loadUser';
 
 const isUser = eq(users.id, sql.placeholder('userId'));
+
+const lockSoloUser = defineStatement('lock_solo_user', db =>
+  db
+    .select()
+    .from(users)
+    .where(and(isUser, isNull(users.teamId)))
+    .for('no key update'),
+);
 
 const lockTeam = defineStatement('lock_team', db =>
   db
@@ -24,6 +32,9 @@ const lockUser = defineStatement('lock_user', db =>
  * server processes. Team members share records, storage and seats, so the team is locked first.
  */
 export async function lockAccount(transaction: Transaction, userId: string): Promise<User> {
+  const [soloUser] = await lockSoloUser(transaction, { userId });
+  if (soloUser) return toUser({ user: soloUser, teamPlan: null });
+
   const [team] = await lockTeam(transaction, { userId });
   await lockUser(transaction, { userId });
   const user = await loadUser(transaction, userId);

@@ -5,27 +5,33 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../db/client';
 import { records } from '../../db/schema/records';
 import { users } from '../../db/schema/users';
+import { defineStatement } from '../../db/statement';
 import { canReadRecord } from '../sync/access';
 
 const drones = alias(records, 'drones');
 
-/** The drones that `user` reads and that another user's records refer to. */
-async function listSharedDroneIds(db: Queryable, user: User): Promise<string[]> {
+const selectSharedDrones = defineStatement('select_shared_drones', db => {
+  const userId = sql.placeholder('userId');
   const foreignReferences = db
     .select({ id: records.id })
     .from(records)
-    .where(and(sql`${records.referencedIds} @> array[${drones.id}]`, ne(records.ownerId, user.id)));
-  const rows = await db
+    .where(and(sql`${records.referencedIds} @> array[${drones.id}]`, ne(records.ownerId, userId)));
+  return db
     .select({ drone: drones })
     .from(drones)
     .innerJoin(users, eq(users.id, drones.ownerId))
     .where(
       and(
-        or(eq(users.id, user.id), user.teamId ? eq(users.teamId, user.teamId) : undefined),
+        or(eq(users.id, userId), eq(users.teamId, sql.placeholder('teamId'))),
         eq(drones.entity, 'drone'),
         exists(foreignReferences),
       ),
     );
+});
+
+/** The drones that `user` reads and that another user's records refer to. */
+async function listSharedDroneIds(db: Queryable, user: User): Promise<string[]> {
+  const rows = await selectSharedDrones(db, { userId: user.id, teamId: user.teamId });
   return rows.filter(({ drone }) => canReadRecord(user, drone)).map(({ drone }) => drone.id);
 }
 

@@ -1,10 +1,11 @@
 import { canChangeMemberRole, canRemoveMember, getMemberName, TEAM_ROLES } from '@vencejo/core';
 import type { ActivityVerb, AssignableRole, TeamMember } from '@vencejo/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { records } from '../../db/schema/records';
 import { tasks } from '../../db/schema/team';
 import { teams, users } from '../../db/schema/users';
+import { defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import { loadUser } from '../account/loadUser';
 import { recordActivity } from './activity';
@@ -14,13 +15,17 @@ import { matchFlightsOf, releasePendingFlights } from './teamFlights';
 import { assertPermitted, enforceTeamPlan } from './teamScope';
 import type { TeamScope } from './teamScope';
 
-/** The owner, then the admins, then the pilots, each by name. */
-export async function listMembers(db: Queryable, teamId: string): Promise<TeamMember[]> {
-  const rows = await db
+const selectMembers = defineStatement('select_members', db =>
+  db
     .select({ id: users.id, name: users.name, email: users.email, role: users.role })
     .from(users)
-    .where(eq(users.teamId, teamId))
-    .orderBy(users.name, users.email);
+    .where(eq(users.teamId, sql.placeholder('teamId')))
+    .orderBy(users.name, users.email),
+);
+
+/** The owner, then the admins, then the pilots, each by name. */
+export async function listMembers(db: Queryable, teamId: string): Promise<TeamMember[]> {
+  const rows = await selectMembers(db, { teamId });
   return TEAM_ROLES.flatMap(role =>
     rows.filter(row => row.role === role).map(row => ({ ...row, role })),
   );

@@ -1,10 +1,11 @@
 import { INVITE_LIFETIME_DAYS, isTeamManager, MS_PER_DAY } from '@vencejo/core';
 import type { TeamInvite } from '@vencejo/core';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/client';
 import { invites } from '../../db/schema/invites';
+import { defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import type { Mail } from '../../providers/mailer';
 import { findAccountLanguage } from '../auth';
@@ -14,17 +15,26 @@ import { listMembers } from './members';
 import { assertPermitted, enforceTeamPlan, runInTeam } from './teamScope';
 import type { TeamScope } from './teamScope';
 
+const selectSentInvites = defineStatement('select_sent_invites', db =>
+  db
+    .select()
+    .from(invites)
+    .where(
+      and(
+        eq(invites.teamId, sql.placeholder('teamId')),
+        inArray(invites.status, ['pending', 'declined']),
+      ),
+    )
+    .orderBy(desc(invites.expiresAt)),
+);
+
 /** The invites that are neither accepted nor revoked, newest first. An address has at most one. */
 export async function listSentInvites(
   db: Queryable,
   teamId: string,
   now: Date,
 ): Promise<TeamInvite[]> {
-  const rows = await db
-    .select()
-    .from(invites)
-    .where(and(eq(invites.teamId, teamId), inArray(invites.status, ['pending', 'declined'])))
-    .orderBy(desc(invites.expiresAt));
+  const rows = await selectSentInvites(db, { teamId });
   return rows.map(({ id, email, status, expiresAt }) => ({
     id,
     email,
