@@ -6,8 +6,9 @@ import { getAppUrl } from '../../dev/protocol';
 import { createSignInLink } from '../../dev/server/controlApp';
 import { i18n } from '../../mobile/src/i18n/i18n';
 import type { TabParams } from '../../mobile/src/navigation/types';
+import { grantPlan } from '../../server/src/features/billing/grantPlan';
 import { buildEdit, postChanges } from '../../server/test/support/syncRequests';
-import type { TestAccount, TestServer } from '../../server/test/support/testServer';
+import type { TestServer } from '../../server/test/support/testServer';
 
 export const PILOT_PROFILE = {
   name: 'Ana Ruiz',
@@ -29,16 +30,18 @@ export class AppDriver {
 
   /** Creates an account on the server that has completed profile setup. */
   async createPilot({ plan, name = PILOT_PROFILE.name }: { plan?: PlanId; name?: string } = {}) {
-    const account = await this.server.createAccount({ plan, language: this.language });
+    const account = await this.server.createAccount({ language: this.language });
     await postChanges(
       account,
       buildEdit('profile', account.user.id, { ...PILOT_PROFILE, name }, { name: '' }),
     ).expect(200);
+    // Unlike a direct update, `grantPlan` also creates a Business owner's team.
+    if (plan) account.user = await grantPlan(this.server.db, account.user.email, plan, new Date());
     return account;
   }
 
   /** Launches the app from a sign-in link and waits for the first pull and the tabs. */
-  async signIn(account: TestAccount) {
+  async signIn(account: { user: { email: string } }) {
     if (this.page.url().startsWith('http')) await this.setDeviceState({ token: null });
     const link = await createSignInLink(this.server, account.user.email);
     await Promise.all([this.page.waitForResponse(/\/api\/sync/), this.page.goto(getAppUrl(link))]);
@@ -76,6 +79,13 @@ export class AppDriver {
       .getByText(text)
       .and(this.page.locator(':not([aria-hidden="true"] *)'))
       .filter({ visible: true });
+  }
+
+  /** Needed only before raw mouse input: a locator's click waits by itself. */
+  async waitUntilTappable() {
+    await this.page.waitForFunction(
+      () => !document.querySelector('[data-testid=double-tap-guard]'),
+    );
   }
 
   /** Saves a screenshot when `SCREENSHOTS_DIR` is set. */

@@ -82,8 +82,9 @@ export class PlannerDriver {
     return this.app.getButton(new RegExp(`^${label}: `));
   }
 
-  tapMap([x, y]: Offset, options?: { button: 'right' }) {
-    return this.app.page.mouse.click(MAP_ORIGIN.x + x, MAP_ORIGIN.y + y, options);
+  async tapMap([x, y]: Offset, options?: { button: 'right' }) {
+    await this.app.waitUntilTappable();
+    await this.app.page.mouse.click(MAP_ORIGIN.x + x, MAP_ORIGIN.y + y, options);
   }
 
   async dragBy(target: Locator, [x, y]: Offset) {

@@ -59,6 +59,8 @@ export function TabNavigator(): ReactNode {
         ),
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
+        // Five labels have no room to grow; iOS enlarges a tab on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: fonts.semibold,
           fontWeight: 'normal',

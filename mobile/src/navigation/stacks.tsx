@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { DoubleTapGuard } from '../components/ui';
 import { AssistantScreen } from '../features/assistant/screens/AssistantScreen';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { ProfileScreen } from '../features/auth/screens/ProfileScreen';
@@ -37,6 +39,16 @@ const SCREEN_OPTIONS = { headerShown: false };
 /** On iOS 26 a swipe anywhere goes back by default, which would compete with panning the map. */
 const PLANNER_OPTIONS = { fullScreenGestureEnabled: false };
 
+function GuardedScreen({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {children}
+      {isFocused && <DoubleTapGuard />}
+    </>
+  );
+}
+
 export function SignedOutStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
@@ -54,7 +66,10 @@ export function SignedInStack(): ReactNode {
     );
   }
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Planner" component={PlannerScreen} options={PLANNER_OPTIONS} />
       <Stack.Screen name="FlightDetails" component={FlightDetailsScreen} />

@@ -28,7 +28,7 @@ export function Header({ title, actions, onBack }: HeaderProps): ReactNode {
         variant="subheading"
         role="heading"
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}
@@ -49,7 +49,7 @@ export function TabHeader({
   return (
     <Row justify="space-between" style={[styles.bar, styles.tabBar]}>
       {typeof title === 'string' ? (
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
       ) : (

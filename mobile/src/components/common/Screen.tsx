@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import type { PropsWithChildren, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../theme';
-import { Stack } from '../ui';
+import { FormScrollView, Stack } from '../ui';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -14,7 +15,7 @@ interface ScreenProps extends PropsWithChildren {
   background?: 'page' | 'surface';
   /** False for content that fills the screen and scrolls itself. It then gets no padding. */
   scrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** Keeps content clear of the system bars and the keyboard. */
@@ -37,14 +38,9 @@ export function Screen({
       >
         {header}
         {scrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            style={bodyStyle}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView ref={scrollRef} style={bodyStyle} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <Stack fill style={bodyStyle}>
             {children}

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useHardwareBack } from '../../hooks';
-import { ProgressBar, Stack, Text } from '../ui';
+import { DoubleTapGuard, ProgressBar, Stack, Text } from '../ui';
 import { Header } from './Header';
 import { Screen } from './Screen';
 
@@ -38,25 +38,28 @@ export function WizardScreen({
   }, [stepIndex]);
 
   return (
-    <Screen
-      background="surface"
-      header={<Header title={title} onBack={onBack} />}
-      footer={footer}
-      scrollRef={scrollRef}
-    >
-      <Stack gap="sm">
-        <ProgressBar label={stepLabel} fraction={(stepIndex + 1) / stepCount} />
-        <Text variant="captionStrong" color="accent">
-          {stepLabel}
-        </Text>
-      </Stack>
-      <Stack gap="xs">
-        <Text variant="title" role="heading">
-          {stepTitle}
-        </Text>
-        <Text color="textSecondary">{stepHint}</Text>
-      </Stack>
-      {children}
-    </Screen>
+    <>
+      <Screen
+        background="surface"
+        header={<Header title={title} onBack={onBack} />}
+        footer={footer}
+        scrollRef={scrollRef}
+      >
+        <Stack gap="sm">
+          <ProgressBar label={stepLabel} fraction={(stepIndex + 1) / stepCount} />
+          <Text variant="captionStrong" color="accent">
+            {stepLabel}
+          </Text>
+        </Stack>
+        <Stack gap="xs">
+          <Text variant="title" role="heading">
+            {stepTitle}
+          </Text>
+          <Text color="textSecondary">{stepHint}</Text>
+        </Stack>
+        {children}
+      </Screen>
+      <DoubleTapGuard key={stepIndex} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
@@ -12,17 +12,11 @@ interface ChipProps {
   label: string;
   onPress(): unknown;
   selected?: boolean;
-  icon?: LucideIcon;
-  role?: 'button' | 'radio' | 'checkbox';
+  /** A `button` chip opens a list of choices. */
+  role?: 'button' | 'radio';
 }
 
-export function Chip({
-  label,
-  onPress,
-  selected = false,
-  icon,
-  role = 'button',
-}: ChipProps): ReactNode {
+export function Chip({ label, onPress, selected = false, role = 'button' }: ChipProps): ReactNode {
   const color = selected ? 'textInverse' : 'text';
   return (
     <Touchable
@@ -31,11 +25,15 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <Row gap="xs" justify="center" style={[styles.pill, selected && styles.selected]}>
-        {icon && <Icon icon={icon} size={16} color={color} />}
+      <Row
+        gap="xs"
+        justify="center"
+        style={[styles.pill, role === 'button' && styles.menu, selected && styles.selected]}
+      >
         <Text variant="bodyStrong" color={color}>
           {label}
         </Text>
+        {role === 'button' && <Icon icon={ChevronDown} size={14} color={color} />}
       </Row>
     </Touchable>
   );
@@ -89,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
+  menu: { gap: 2, paddingLeft: 10, paddingRight: 6 },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -1,16 +1,21 @@
 import { useEffect, useId } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { answerConfirmation, useConfirmationStore } from '../../feedback/confirmation';
 import type { Confirmation } from '../../feedback/confirmation';
 import { colors, radii, spacing } from '../../theme';
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconCircle } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useEntranceProgress } from './useEntranceProgress';
+
+const ENTRANCE_SCALE = 0.92;
 
 function ConfirmationDialog({
   title,
@@ -22,39 +27,49 @@ function ConfirmationDialog({
 }: Confirmation): ReactNode {
   const { t } = useTranslation();
   const tone = isDestructive ? 'danger' : 'accent';
+  // On iOS, Paper's Surface would resolve a percentage against its own wrapper, not the window.
+  const { width, height } = useWindowDimensions();
+  const maxSize = { maxWidth: width * 0.9, maxHeight: height * 0.8 };
+  const progress = useEntranceProgress();
+  const entrance = useAnimatedStyle(
+    () => ({ transform: [{ scale: interpolate(progress.get(), [0, 1], [ENTRANCE_SCALE, 1]) }] }),
+    [progress],
+  );
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       visible
       onDismiss={() => answerConfirmation(false)}
       overlayAccessibilityLabel={t('common.close')}
-      contentContainerStyle={styles.dialog}
+      contentContainerStyle={styles.frame}
     >
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-        <Stack gap="sm" align="center">
-          <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} />
-          <Text variant="heading" role="heading" align="center">
-            {title}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
-        </Stack>
-        <Stack gap="sm">
-          <Button
-            compact
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => answerConfirmation(true)}
-          />
-          <Button
-            compact
-            label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={() => answerConfirmation(false)}
-          />
-        </Stack>
-      </ScrollView>
+      <Animated.View style={[styles.dialog, maxSize, entrance]}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Stack gap="sm" align="center">
+            <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} />
+            <Text variant="heading" role="heading" align="center">
+              {title}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          </Stack>
+          <Stack gap="sm">
+            <Button
+              compact
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              onPress={() => answerConfirmation(true)}
+            />
+            <Button
+              compact
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={() => answerConfirmation(false)}
+            />
+          </Stack>
+        </ScrollView>
+      </Animated.View>
     </Modal>
   );
 }
@@ -72,17 +87,18 @@ export function DialogHost(): ReactNode {
         hostIds: hostIds.filter(id => id !== hostId),
       }));
   }, [hostId]);
-  return confirmation ? <ConfirmationDialog {...confirmation} /> : null;
+  return (
+    confirmation && (
+      <>
+        <ConfirmationDialog {...confirmation} />
+        <DoubleTapGuard key={confirmation.title} />
+      </>
+    )
+  );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: 320,
-    maxWidth: '90%',
-    maxHeight: '90%',
-    borderRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
+  frame: { alignSelf: 'center' },
+  dialog: { width: 320, borderRadius: radii.sheet, backgroundColor: colors.surface },
   content: { padding: spacing.xl, gap: spacing.xl },
 });

@@ -32,7 +32,11 @@ export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps)
           </Text>
         ) : null}
       </Stack>
-      {action && <Button compact {...action} />}
+      {action && (
+        <Stack style={styles.action}>
+          <Button compact {...action} />
+        </Stack>
+      )}
     </Card>
   );
 }
@@ -50,5 +54,6 @@ export function LoadingState({ label }: { label: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxl },
+  action: { minWidth: '65%', maxWidth: '100%' },
   labels: { alignSelf: 'stretch' },
 });

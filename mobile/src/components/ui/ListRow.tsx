@@ -16,6 +16,8 @@ import { Touchable } from './Touchable';
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Sets the subtitle in `tone`, for a problem that must not read as a footnote. */
+  emphasizeSubtitle?: boolean;
   icon?: LucideIcon;
   tone?: Tone;
   leading?: ReactNode;
@@ -25,6 +27,7 @@ interface RowContentProps {
 function RowContent({
   title,
   subtitle,
+  emphasizeSubtitle,
   icon,
   tone,
   leading,
@@ -37,7 +40,11 @@ function RowContent({
       <Stack fill style={styles.labels}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant={emphasizeSubtitle ? 'captionStrong' : 'caption'}
+            color="textSecondary"
+            tone={emphasizeSubtitle ? tone : undefined}
+          >
             {subtitle}
           </Text>
         ) : null}

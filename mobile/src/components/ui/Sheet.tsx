@@ -1,24 +1,21 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { answerConfirmation, useConfirmationStore } from '../../feedback/confirmation';
 import { colors, radii, spacing } from '../../theme';
 import { DialogHost } from './DialogHost';
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useEntranceProgress } from './useEntranceProgress';
 
 const ENTRANCE_OFFSET = 80;
-const ENTRANCE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -38,12 +35,17 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const offset = useSharedValue(ENTRANCE_OFFSET);
+  const progress = useEntranceProgress();
   const entrance = useAnimatedStyle(
-    () => ({ transform: [{ translateY: offset.get() }] }),
-    [offset],
+    () => ({ transform: [{ translateY: (1 - progress.get()) * ENTRANCE_OFFSET }] }),
+    [progress],
   );
-  useEffect(() => offset.set(withTiming(0, ENTRANCE_TIMING)), [offset]);
+
+  // Android sends Back to the modal window instead of the dialog's BackHandler.
+  function handleBack(): void {
+    if (useConfirmationStore.getState().queue.length > 0) answerConfirmation(false);
+    else onClose();
+  }
 
   return (
     <Modal
@@ -51,7 +53,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleBack}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
@@ -68,16 +70,14 @@ export function Sheet({
             entrance,
           ]}
         >
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading">
+          <Row justify="space-between" align="flex-start" style={styles.header}>
+            <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           {scrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           ) : (
             children
           )}
@@ -88,6 +88,7 @@ export function Sheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
       <DialogHost />
       <ToastHost />
     </Modal>
@@ -104,6 +105,8 @@ const styles = StyleSheet.create({
   },
   fullHeight: { height: '85%' },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
+  // Centres the first line on the close button.
+  title: { paddingVertical: 11 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   footer: { padding: spacing.lg, borderTopWidth: 1, borderColor: colors.divider },
 });

@@ -13,9 +13,11 @@ import { Text } from './Text';
 function createToastRenderer(tone: Tone): ToastConfig[string] {
   return ({ text1, isVisible }) =>
     isVisible && (
-      <Row role="status" style={styles.toast}>
-        <Icon icon={TONE_ICONS[tone]} tone={tone} />
-        <Text variant="bodyStrong">{text1}</Text>
+      <Row role="status" style={[styles.toast, tone === 'danger' && styles.error]}>
+        <Icon icon={TONE_ICONS[tone]} color="textInverse" />
+        <Text variant="bodyStrong" color="textInverse">
+          {text1}
+        </Text>
       </Row>
     );
 }
@@ -39,12 +41,12 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     maxWidth: '92%',
-    padding: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     pointerEvents: 'none',
     ...floatingShadow,
   },
+  error: { backgroundColor: colors.danger },
 });

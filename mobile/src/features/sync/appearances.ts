@@ -6,7 +6,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Drone from 'lucide-react-native/icons/drone';
 import IdCard from 'lucide-react-native/icons/id-card';
-import Landmark from 'lucide-react-native/icons/landmark';
+import Building from 'lucide-react-native/icons/building';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Siren from 'lucide-react-native/icons/siren';
@@ -33,5 +33,5 @@ export const ENTITY_ICONS: Record<Entity, LucideIcon> = {
   flight: MapPinned,
   checklistRun: ListChecks,
   incident: Siren,
-  permitApplication: Landmark,
+  permitApplication: Building,
 };

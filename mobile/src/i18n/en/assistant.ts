@@ -5,7 +5,7 @@ export const assistant = {
     hint: 'Ask about planning, risk, zones, weather or the rules in Spain.',
   },
   suggestions: {
-    operatorRegistration: 'Do I have to register with a 249 g drone?',
+    operatorRegistration: 'Do I have to register with a 249\u00a0g drone?',
     urban: 'What do I need to fly in a town?',
     airfields: 'How far must I stay from an airport?',
     kp: 'What is the Kp index?',

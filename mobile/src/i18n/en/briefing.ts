@@ -41,6 +41,7 @@ export const briefing = {
     noticeRefused: 'The Interior Ministry refused this flight.',
   },
   actions: {
+    Plan: 'Edit the plan',
     Drone: 'Open drone',
     Profile: 'Edit profile',
     Credentials: 'Open credentials',

@@ -17,7 +17,7 @@ export const settings = {
   notifications: {
     title: 'Notifications',
     reminders: 'Reminders',
-    remindersHint: '7 days and 1 day before maintenance is due or a credential expires',
+    remindersHint: '7 days and 1 day before maintenance is due or a licence expires',
     needsPermission: 'Reminders need your permission to show on this phone.',
     allow: 'Allow notifications',
   },
@@ -40,7 +40,7 @@ export const settings = {
     title: 'Delete account',
     action: 'Delete my account',
     consequences: {
-      data: 'Your flights, drones, credentials, incidents, permits and files are deleted for good, from the server and from this phone.',
+      data: 'Your flights, drones, licences, incidents, permits and files are deleted for good, from the server and from this phone.',
       subscription:
         'This does not cancel a subscription. Cancel it in your phone’s app store, or it will keep renewing.',
       records:

@@ -6,7 +6,7 @@ export const airspace: typeof english = {
     prohibited_maybe: 'Puede estar prohibido',
     permission_needed: 'Requiere permiso',
     permission_needed_maybe: 'Puede requerir permiso',
-    not_covered: 'Zona no cubierta',
+    not_covered: 'Área no cubierta',
     check_incomplete: 'Comprobación incompleta',
     conditions_apply: 'Con condiciones',
     conditions_apply_maybe: 'Puede haber condiciones',

@@ -7,7 +7,7 @@ export const assistant: typeof english = {
     hint: 'Pregunta por planificación, riesgo, zonas, meteorología o normativa en España.',
   },
   suggestions: {
-    operatorRegistration: '¿Debo registrarme con un dron de 249 g?',
+    operatorRegistration: '¿Debo registrarme con un dron de 249\u00a0g?',
     urban: '¿Qué necesito para volar en ciudad?',
     airfields: '¿A qué distancia de un aeropuerto debo estar?',
     kp: '¿Qué es el índice Kp?',

@@ -20,7 +20,7 @@ export const auth: typeof english = {
     setupHint: 'Estos datos aparecen en tu libro de vuelo, tus informes y tus comunicaciones.',
     title: 'Perfil',
     name: 'Nombre y apellidos',
-    operatorRegNo: 'Número de operador (opcional)',
+    operatorRegNo: 'N.º de operador (opcional)',
     operatorRegNoHint: 'El de tu registro en AESA. Los tres caracteres secretos nunca se guardan.',
     phone: 'Teléfono (opcional)',
     phoneHint: 'Solo se usa para rellenar la comunicación a Interior.',

@@ -42,9 +42,10 @@ export const briefing: typeof english = {
     noticeRefused: 'Interior ha denegado este vuelo.',
   },
   actions: {
+    Plan: 'Editar el plan',
     Drone: 'Abrir el dron',
     Profile: 'Editar el perfil',
-    Credentials: 'Abrir los certificados',
+    Credentials: 'Abrir las licencias',
     PermitWizard: 'Preparar la comunicación',
   },
 };

@@ -27,7 +27,7 @@ export const flights: typeof english = {
     pilot: 'Piloto',
     category: 'Categoría',
     purpose: 'Finalidad',
-    area: 'Zona',
+    area: 'Área',
     urban: '¿Es un entorno urbano?',
     urbanHint:
       'Cuentan los núcleos de población, urbanizaciones, polígonos, parques y playas equipadas.',
@@ -77,7 +77,7 @@ export const flights: typeof english = {
   },
   deleteDialog: {
     title: '¿Eliminar este borrador?',
-    message: 'Se borrarán su zona, sus datos y su lista.',
+    message: 'Se borrarán su área, sus datos y su lista.',
   },
   takeOff: {
     title: 'Antes de despegar',

@@ -11,5 +11,5 @@ export const home: typeof english = {
   upcoming: 'Próximos vuelos',
   seeAll: 'Ver todos',
   emptyTitle: 'No tienes vuelos previstos',
-  emptyHint: 'Marca una zona en el mapa para ver su espacio aéreo y su meteorología.',
+  emptyHint: 'Marca un área en el mapa para ver su espacio aéreo y su meteorología.',
 };

@@ -9,7 +9,7 @@ export const permits: typeof english = {
   },
   noFlights: {
     title: 'No hay vuelos próximos',
-    hint: 'Planifica primero el vuelo. Su zona, su hora y su dron rellenan la comunicación.',
+    hint: 'Planifica primero el vuelo. Su área, su hora y su dron rellenan la comunicación.',
   },
   statuses: {
     draft: 'Borrador',

@@ -47,7 +47,7 @@ export const planner: typeof english = {
     decrease: 'Reducir',
     increase: 'Aumentar',
     presets: 'Valores habituales',
-    range: 'Introduce un número entre {{min}} y {{max}}.',
+    range: 'Escribe un número entre {{min}} y {{max}}.',
   },
   radius: { title: 'Radio', field: 'Radio (m)', value: '{{radius}} de radio' },
   height: {

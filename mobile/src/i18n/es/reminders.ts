@@ -12,6 +12,6 @@ export const reminders: typeof english = {
     title: 'Las notificaciones están desactivadas',
     message:
       'Vencejo no puede avisarte antes de que caduque una licencia o toque un mantenimiento.',
-    action: 'Abrir ajustes del teléfono',
+    action: 'Abrir ajustes del móvil',
   },
 };

@@ -60,7 +60,7 @@ export const reports: typeof english = {
   },
   map: {
     title: 'Mapa',
-    area: 'Zona de vuelo',
+    area: 'Área de vuelo',
     centre: 'Centro (WGS 84)',
     extent: 'Extensión del mapa (WGS 84): de {{southWest}} a {{northEast}}',
     scope:

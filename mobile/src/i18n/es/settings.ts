@@ -2,7 +2,7 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   more: {
-    Credentials: 'Licencias y certificados',
+    Credentials: 'Licencias de piloto',
     Permits: 'Permisos urbanos',
     Incidents: 'Incidentes',
     Reports: 'Informes PDF',

@@ -127,7 +127,7 @@ export const weather: typeof english = {
       unknownWeather:
         'En las horas sin avisos faltan datos de viento, lluvia o temperatura, así que no se propone ninguna. Vuelve a mirar más tarde.',
       notams:
-        'Un NOTAM restringe esta zona, o puede hacerlo, en todas las franjas con buen tiempo.',
+        'Un NOTAM restringe esta área, o puede hacerlo, en todas las franjas con buen tiempo.',
     },
   },
 };

@@ -99,7 +99,7 @@ export function ContextPicker({ flight, onChange }: ContextPickerProps): ReactNo
         <Row>
           <Text color="textSecondary">{t('assistant.context.title')}</Text>
           <Stack fill>
-            <Text variant="bodyStrong" color="accent" align="right" numberOfLines={1}>
+            <Text variant="bodyStrong" color="accent" align="right" numberOfLines={2}>
               {flight?.title ?? t('assistant.context.none')}
             </Text>
           </Stack>

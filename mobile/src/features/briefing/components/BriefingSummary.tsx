@@ -18,6 +18,7 @@ export function BriefingSummary({ rows, onSelect }: BriefingSummaryProps): React
           {...appearance}
           title={t(`briefing.topics.${topic}`)}
           subtitle={summary}
+          emphasizeSubtitle={level !== 'clear'}
           trailing={
             topic !== 'airspace' &&
             (level === 'high' || level === 'caution') && (

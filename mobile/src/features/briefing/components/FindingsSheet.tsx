@@ -9,10 +9,16 @@ import { WEATHER_APPEARANCES } from '../../weather';
 import { describeFinding } from '../briefingRows';
 import type { FindingTopic } from '../briefingRows';
 
-type FixTarget = 'Drone' | 'Profile' | 'Credentials' | 'PermitWizard';
+type FixTarget = 'Plan' | 'Drone' | 'Profile' | 'Credentials' | 'PermitWizard';
 
-/** The screen on which each finding is resolved, where it is not Flight details itself. */
+/** Where each finding is resolved: the plan's form or another screen. */
 const FIX_TARGETS: Partial<Record<Finding['code'], FixTarget>> = {
+  droneMissing: 'Plan',
+  requirementsUnknown: 'Plan',
+  classCannotFlyCategory: 'Plan',
+  heightNeedsAuthorisation: 'Plan',
+  urbanUnanswered: 'Plan',
+  noticeLate: 'Plan',
   droneRetired: 'Drone',
   massExceedsClass: 'Drone',
   maintenanceOverdue: 'Drone',
@@ -33,10 +39,17 @@ interface FindingsSheetProps {
   findings: Finding[] | undefined;
   /** Offers a way to resolve each finding. Omit it for a stored briefing. */
   flight?: Flight;
+  onEditPlan?(): void;
   onClose(): void;
 }
 
-export function FindingsSheet({ topic, findings, flight, onClose }: FindingsSheetProps): ReactNode {
+export function FindingsSheet({
+  topic,
+  findings,
+  flight,
+  onEditPlan,
+  onClose,
+}: FindingsSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useRootNavigation();
@@ -48,7 +61,8 @@ export function FindingsSheet({ topic, findings, flight, onClose }: FindingsShee
       label: t(`briefing.actions.${target}`),
       onPress() {
         onClose();
-        if (target === 'Drone')
+        if (target === 'Plan') onEditPlan?.();
+        else if (target === 'Drone')
           navigation.navigate('DroneDetail', { droneId: flight.droneId ?? '' });
         else if (target === 'PermitWizard') navigation.navigate(target, { flightId: flight.id });
         else navigation.navigate(target);

@@ -1,9 +1,9 @@
 import { isFlownStatus, isPreFlightStatus } from '@vencejo/core';
 import type { Flight } from '@vencejo/core';
 import Ban from 'lucide-react-native/icons/ban';
+import Building from 'lucide-react-native/icons/building';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
-import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -69,7 +69,7 @@ export function FlightMenu({ flight }: { flight: Flight }): ReactNode {
     },
     {
       name: 'permit',
-      icon: Landmark,
+      icon: Building,
       isOffered: canChangePlan,
       run: () => navigate('PermitWizard', { flightId }),
     },

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScrollView } from 'react-native';
 import { Header, Screen } from '../../../components/common';
-import { Banner, ListCard, ListRow, Section } from '../../../components/ui';
+import { Banner, DoubleTapGuard, ListCard, ListRow, Section } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { describeArea, useFormatter } from '../../../i18n';
 import { AirspaceChangeNotice, VerdictBanner } from '../../airspace';
@@ -65,7 +65,12 @@ export function FlightPlanView({
     <Screen
       scrollRef={scrollRef}
       header={<Header title={t('flights.title')} actions={<FlightMenu flight={flight} />} />}
-      footer={<PlanFooter plan={plan} onSubmit={submitOrShowErrors} {...footerProps} />}
+      footer={
+        <>
+          <PlanFooter plan={plan} onSubmit={submitOrShowErrors} {...footerProps} />
+          <DoubleTapGuard key={flight.status} />
+        </>
+      }
     >
       <View ref={contentRef} collapsable={false} style={styles.sections}>
         <View style={styles.summary}>
@@ -124,6 +129,7 @@ export function FlightPlanView({
           topic={openTopic}
           findings={briefing.findings[openTopic]}
           flight={flight}
+          onEditPlan={() => scrollToSection(formRef.current)}
           onClose={closeTopic}
         />
       )}

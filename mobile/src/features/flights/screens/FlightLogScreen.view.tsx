@@ -2,7 +2,13 @@ import { getFlightStart, getSiteTimeZone } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '../../../components/common';
-import { Button, DateTimeField, NumberField, TextField } from '../../../components/ui';
+import {
+  Button,
+  DateTimeField,
+  DoubleTapGuard,
+  NumberField,
+  TextField,
+} from '../../../components/ui';
 import { FlightIncidents } from '../components/FlightIncidents';
 import { FlightTimer } from '../components/FlightTimer';
 import type { FlightEditor } from '../hooks/useFlightEditor';
@@ -42,7 +48,12 @@ export function FlightLogView(props: FlightLogViewProps): ReactNode {
     <Screen
       background="surface"
       header={<Header title={title} />}
-      footer={<NextStepButton {...props} />}
+      footer={
+        <>
+          <NextStepButton {...props} />
+          <DoubleTapGuard key={values.actualEnd} />
+        </>
+      }
     >
       <FlightTimer flight={editedFlight} />
       <DateTimeField

@@ -22,7 +22,7 @@ interface PlanComparisonProps {
 }
 
 /** Large text shrinks to the column's width, where wrapping would split a word or a price. */
-const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, testID: 'fitted-text' };
 
 function PlanHeading({
   plan,
