@@ -1,0 +1,176 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import type { Locator } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import type { ProviderSwitches } from '../../../dev/providers/switches';
+import { seedAccount } from '../../../dev/seed';
+import { SAMPLE_ACCOUNTS } from '../../../dev/seed/accounts';
+import { SAMPLE_HISTORIES } from '../../../dev/seed/sampleData';
+import { common } from '../../../mobile/src/i18n/en/common';
+import type { settings } from '../../../mobile/src/i18n/en/settings';
+import type { RootStackParams, TabParams } from '../../../mobile/src/navigation/types';
+import { sizes } from '../../../mobile/src/theme/tokens';
+import type { AppDriver } from '../../support/AppDriver';
+import { findClippedText, findSmallTargets, findUnreachableControls } from './pageChecks';
+
+export type RouteName = Exclude<keyof RootStackParams, 'Tabs'> | keyof TabParams;
+type ExtraCheck = 'axe' | 'largeText' | 'keyboard';
+
+const LARGE_FONT_SCALE = 1.3;
+const KEYBOARD_HEIGHT = 290;
+/** A switch is left out because its whole row toggles it. */
+const CONTROL_SELECTOR =
+  'textarea, input:not([role=switch]), [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]';
+/** A translation key, an uninterpolated value, an error code or a stringified non-value. */
+const RAW_TEXT_PATTERN =
+  /^[a-z]+(\.[\w-]+)*\.(?!es$|com$|org$|test$)[\w-]+$|\{\{|\b[a-z]+(_[a-z]+)+\b|\b(undefined|null|NaN|Infinity|Invalid date)\b|\[object /;
+
+/** Scales inline font sizes and line heights, as the phone's text size setting does. */
+function buildLargeTextCss() {
+  return ['font-size', 'line-height']
+    .flatMap(property =>
+      Array.from(
+        { length: 60 },
+        (_value, size) =>
+          `[style*="${property}: ${size}px"] { ${property}: ${size * LARGE_FONT_SCALE}px !important }`,
+      ),
+    )
+    .join('\n');
+}
+
+function isTabName(route: RouteName): route is keyof TabParams {
+  return route in common.tabs;
+}
+
+/** Moves through the app and collects the layout and accessibility problems of each stop. */
+export class TourDriver {
+  readonly problems: string[] = [];
+  readonly visitedRoutes = new Set<RouteName>();
+
+  constructor(
+    readonly app: AppDriver,
+    readonly switches: ProviderSwitches,
+    private readonly extraChecks: readonly ExtraCheck[],
+  ) {}
+
+  /** A sample account in the tour's language, with an address that no other test uses. */
+  buildSampleAccount(key: keyof typeof SAMPLE_ACCOUNTS) {
+    const email = `${randomUUID().slice(0, 8)}@example.test`;
+    return { ...SAMPLE_ACCOUNTS[key], email, language: this.app.language };
+  }
+
+  async signInWithHistory(key: 'free' | 'pro') {
+    const { context, url } = this.app.server;
+    const account = this.buildSampleAccount(key);
+    await this.app.signIn(await seedAccount(context, url, account, SAMPLE_HISTORIES[key]));
+  }
+
+  /** Presses the last button whose name contains `name`, which is a dialog's when one is open. */
+  pressButton(name: string | RegExp) {
+    return this.app.page.getByRole('button', { name }).last().click();
+  }
+
+  goBack() {
+    return this.app.getButton(this.app.t('common.back')).click();
+  }
+
+  async openFromMore(route: keyof typeof settings.more) {
+    await this.app.getTab('More').click();
+    await this.app.getButton(this.app.t(`settings.more.${route}`)).click();
+  }
+
+  /** Waits for `route` and for `marker`, a text or element that only `state` shows, then checks. */
+  async checkStop(route: RouteName, state: string, marker?: string | Locator) {
+    const { app } = this;
+    // React Navigation titles the document with the focused route's title or name.
+    await expect(app.page).toHaveTitle(isTabName(route) ? app.t(`common.tabs.${route}`) : route);
+    if (marker)
+      await expect(
+        (typeof marker === 'string' ? app.getText(marker) : marker).first(),
+      ).toBeVisible();
+    this.visitedRoutes.add(route);
+
+    const stopName = `${route}-${state}`;
+    await app.saveScreenshot(`tour-${stopName}`);
+    this.addProblems(stopName, await this.findLayoutProblems());
+    if (this.extraChecks.includes('axe')) await this.checkAccessibility(stopName);
+    if (this.extraChecks.includes('largeText')) await this.checkLargeText(`${stopName}-largeText`);
+    if (this.extraChecks.includes('keyboard')) await this.checkKeyboard(`${stopName}-keyboard`);
+  }
+
+  /** Opens a sheet with the button named `buttonName`, checks it and closes it. */
+  async checkSheet(route: RouteName, state: string, buttonName: string | RegExp) {
+    const sheet = this.app.page.getByRole('dialog');
+    await this.pressButton(buttonName);
+    await this.checkStop(route, state, sheet);
+    await this.closeSheet();
+  }
+
+  async closeSheet() {
+    const sheet = this.app.page.getByRole('dialog');
+    await sheet.getByRole('button', { name: this.app.t('common.close'), exact: true }).click();
+    await expect(sheet).toHaveCount(0);
+  }
+
+  private addProblems(stopName: string, problems: string[]) {
+    this.problems.push(...[...new Set(problems)].map(problem => `${stopName}: ${problem}`));
+  }
+
+  /** The visible matches of `selector` in the open sheet, or else on the focused screen. */
+  private locateInForeground(selector: string) {
+    return this.app.page
+      .locator('[aria-modal=true], body:not(:has([aria-modal=true]))')
+      .locator(`:is(${selector}):not([aria-hidden=true] *)`)
+      .filter({ visible: true });
+  }
+
+  private async findLayoutProblems() {
+    // The browser lacks `adjustsFontSizeToFit`, so it truncates what a phone shrinks.
+    const texts = this.locateInForeground('[dir]:not(input, textarea, [data-testid=fitted-text])');
+    const [textContents, clippedTexts, smallTargets] = await Promise.all([
+      texts.allTextContents(),
+      texts.evaluateAll(findClippedText),
+      this.locateInForeground(CONTROL_SELECTOR).evaluateAll(findSmallTargets, sizes.touchTarget),
+    ]);
+    const rawTexts = textContents.filter(text => RAW_TEXT_PATTERN.test(text));
+    return [...rawTexts.map(text => `raw text: ${text}`), ...clippedTexts, ...smallTargets];
+  }
+
+  private async checkAccessibility(stopName: string) {
+    const { violations } = await new AxeBuilder({ page: this.app.page })
+      .options({ iframes: false, resultTypes: ['violations'] })
+      .withTags(['wcag2a', 'wcag2aa'])
+      // Concerns scrolling with a desktop keyboard.
+      .disableRules('scrollable-region-focusable')
+      .setLegacyMode()
+      .analyze();
+    this.addProblems(
+      stopName,
+      violations.flatMap(({ id, nodes }) =>
+        nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+      ),
+    );
+  }
+
+  private async checkLargeText(stopName: string) {
+    const style = await this.app.page.addStyleTag({ content: buildLargeTextCss() });
+    await this.app.saveScreenshot(`tour-${stopName}`);
+    this.addProblems(stopName, await this.findLayoutProblems());
+    await style.evaluate((element: Element) => element.remove());
+  }
+
+  /** A shorter viewport stands in for the keyboard, which the browser does not show. */
+  private async checkKeyboard(stopName: string) {
+    const { page } = this.app;
+    if ((await this.locateInForeground('textarea, input:not([role=switch])').count()) === 0) return;
+    const viewport = page.viewportSize()!;
+    await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+    await this.app.saveScreenshot(`tour-${stopName}`);
+    const controls = this.locateInForeground(CONTROL_SELECTOR);
+    this.addProblems(
+      stopName,
+      await controls.evaluateAll(findUnreachableControls, sizes.touchTarget),
+    );
+    await page.setViewportSize(viewport);
+  }
+}
