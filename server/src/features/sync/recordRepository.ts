@@ -71,8 +71,8 @@ const upsertRecord = defineStatement('upsert_record', db => {
 });
 
 /**
- * The only writer of `records`. To update a record, pass its row with new `fields`; a change in
- * its sharing then carries over to the records that inherit it.
+ * Only this module writes `records`. To update a record, pass its row with new `fields`; a change
+ * in its sharing then carries over to the records that inherit it.
  */
 export async function writeRecord(scope: WriteScope, write: RecordWrite): Promise<void> {
   const { transaction, now } = scope;
@@ -126,6 +126,28 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
 
 export function deleteRecord(scope: WriteScope, row: RecordRow): Promise<void> {
   return writeRecord(scope, { ...row, fields: {}, deleted: true });
+}
+
+/** Ends the sharing of all of an owner's records in one statement, as there can be thousands. */
+export async function unshareRecords(
+  { transaction, now }: WriteScope,
+  ownerId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    with shared as materialized (
+      select id, gen_random_uuid() as revision,
+        (select max(version) from ${revisions} where owner_id = ${ownerId})
+          + row_number() over (order by version) as version
+      from ${records} where owner_id = ${ownerId} and audience is not null
+    ), new_revisions as (
+      insert into ${revisions} (id, owner_id, version)
+      select revision, ${ownerId}, version from shared
+    )
+    update ${records}
+    set fields = jsonb_set(fields, '{teamId}', 'null', create_if_missing => false),
+      audience = null, assignee_id = null,
+      revision = shared.revision, version = shared.version, updated_at = ${now}
+    from shared where ${records.id} = shared.id`);
 }
 
 /** A record that `user` may no longer read is reported as deleted. */

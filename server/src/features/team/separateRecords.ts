@@ -6,10 +6,9 @@ import { randomUUID } from 'node:crypto';
 import { records } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
 import { inheritsSharing } from '../sync/access';
-import { findReferringRecords, writeRecord } from '../sync/recordRepository';
+import { findReferringRecords, unshareRecords, writeRecord } from '../sync/recordRepository';
 import {
   findMemberFlights,
-  matchField,
   matchFlightsOf,
   matchMemberIds,
   patchRecord,
@@ -98,19 +97,11 @@ export async function replacePilotIds(scope: TeamScope, condition: SQL): Promise
   }
 }
 
-async function unshareOwnRecords(scope: TeamScope, memberId: string): Promise<void> {
-  const rows = await scope.transaction
-    .select()
-    .from(records)
-    .where(and(eq(records.ownerId, memberId), matchField('teamId', scope.team.id)));
-  for (const row of rows) await patchRecord(scope, row, { teamId: null });
-}
-
 /** Ends sharing in both directions. Call while `memberId` is still in the team. */
 export async function separateRecords(scope: TeamScope, memberId: string): Promise<void> {
   await releasePendingFlights(scope, 'draft', matchFlightsOf(memberId));
   await transferAssignedFlights(scope, memberId);
   await separateChildRecords(scope, memberId);
   await replacePilotIds(scope, matchFlightsOf(memberId));
-  await unshareOwnRecords(scope, memberId);
+  await unshareRecords(scope, memberId);
 }
