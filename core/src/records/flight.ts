@@ -43,7 +43,6 @@ const airspaceSnapshotSchema = z.object({
   layers: layerStatesSchema,
   checkedAt: instantSchema,
 });
-export type AirspaceSnapshot = z.output<typeof airspaceSnapshotSchema>;
 
 export const flightSchema = z
   .object({

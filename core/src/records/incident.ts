@@ -11,7 +11,6 @@ export const INCIDENT_TYPES = [
   'other',
 ] as const;
 export const INCIDENT_SEVERITIES = ['low', 'medium', 'high', 'critical'] as const;
-export type IncidentType = (typeof INCIDENT_TYPES)[number];
 export type IncidentSeverity = (typeof INCIDENT_SEVERITIES)[number];
 
 export const MAX_LINKED_FLIGHT_COUNT = 50;

@@ -5,9 +5,4 @@ export { WeatherSnapshotCard } from './components/WeatherSnapshotCard';
 export { useWeather } from './hooks/useWeather';
 export type { WeatherState } from './hooks/useWeather';
 export { listWeatherSnapshotRows } from './snapshotText';
-export {
-  describeWeatherLevel,
-  describeWeatherWarning,
-  describeWeatherWarnings,
-  summarizeWeather,
-} from './warningText';
+export { describeWeatherLevel, describeWeatherWarnings, summarizeWeather } from './warningText';

@@ -73,15 +73,6 @@ function getWarningWording(
   };
 }
 
-export function describeWeatherWarning(
-  warning: WeatherWarning,
-  t: TFunction,
-  formatter: Formatter,
-  timeZone: string,
-): string {
-  return joinWording(getWarningWording(warning, t, formatter, timeZone));
-}
-
 /** One line for each warning, except that all unknown quantities share the last line. */
 export function describeWeatherWarnings(
   warnings: readonly WeatherWarning[],
