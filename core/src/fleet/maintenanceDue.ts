@@ -1,5 +1,4 @@
-import { getFlownMinutes } from '../flights/flightTime';
-import type { Flight, MaintenanceAction } from '../records';
+import type { MaintenanceAction } from '../records';
 import { countDaysBetween } from '../time';
 
 const DUE_SOON_DAYS = 14;
@@ -27,14 +26,4 @@ export function getMaintenanceDueState(
   return remainingDays <= DUE_SOON_DAYS || remainingMinutes <= DUE_SOON_FLIGHT_MINUTES
     ? 'dueSoon'
     : 'scheduled';
-}
-
-/** Minutes flown by any pilot, keyed by drone id. Every drone that a flight refers to has a key. */
-export function sumFlownMinutesByDrone(flights: readonly Flight[]): Map<string, number> {
-  const totals = new Map<string, number>();
-  for (const flight of flights) {
-    if (flight.droneId)
-      totals.set(flight.droneId, (totals.get(flight.droneId) ?? 0) + getFlownMinutes(flight));
-  }
-  return totals;
 }

@@ -26,6 +26,10 @@ export function isFlownStatus(status: unknown): boolean {
   return status === 'in_progress' || status === 'completed';
 }
 
+export function isFinishedStatus(status: FlightStatus): boolean {
+  return status === 'completed' || status === 'cancelled';
+}
+
 export function isTakeOff(fromStatus: unknown, toStatus: unknown): boolean {
   return !isFlownStatus(fromStatus) && isFlownStatus(toStatus);
 }

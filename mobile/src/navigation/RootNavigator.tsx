@@ -13,7 +13,7 @@ import { useReminderScheduling } from '../features/reminders';
 import { i18n } from '../i18n';
 import { ActiveAccountContext, useSessionManager, useSessionState } from '../session';
 import type { ActiveAccount } from '../session/SessionManager';
-import { useProfile, useTeamStorageCleanup } from '../store';
+import { useHistoryPreload, useProfile, useTeamStorageCleanup } from '../store';
 import { useAutoSync } from '../sync/useAutoSync';
 import { SignedInStack, SignedOutStack } from './stacks';
 import type { RootStackParams } from './types';
@@ -23,6 +23,7 @@ function AccountNavigator(): ReactNode {
   const navigation = useNavigationContainerRef<RootStackParams>();
   const { language } = useProfile();
   useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  useHistoryPreload();
   useReminderScheduling();
   usePlanActivation();
   useTeamStorageCleanup();

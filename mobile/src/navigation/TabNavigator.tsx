@@ -18,6 +18,7 @@ import { SyncIndicator } from '../features/sync';
 import { TeamScreen } from '../features/team/screens/TeamScreen';
 import { useUser } from '../store';
 import { colors, fonts } from '../theme';
+import { renderTabLayout } from './screenLayouts';
 import type { TabParams } from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -47,6 +48,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),

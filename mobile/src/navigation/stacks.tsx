@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { DoubleTapGuard } from '../components/ui';
+import type { ReactNode } from 'react';
 import { AssistantScreen } from '../features/assistant/screens/AssistantScreen';
 import { AttachmentViewerScreen } from '../features/attachments/screens/AttachmentViewerScreen';
 import { ProfileScreen } from '../features/auth/screens/ProfileScreen';
@@ -31,6 +29,7 @@ import { SyncStatusScreen } from '../features/sync/screens/SyncStatusScreen';
 import { FlightApprovalScreen } from '../features/team/screens/FlightApprovalScreen';
 import { TaskFormScreen } from '../features/team/screens/TaskFormScreen';
 import { useProfile } from '../store';
+import { renderStackLayout } from './screenLayouts';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParams } from './types';
 
@@ -38,16 +37,6 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 const SCREEN_OPTIONS = { headerShown: false };
 /** On iOS 26 a swipe anywhere goes back by default, which would compete with panning the map. */
 const PLANNER_OPTIONS = { fullScreenGestureEnabled: false };
-
-function GuardedScreen({ children }: PropsWithChildren): ReactNode {
-  const isFocused = useIsFocused();
-  return (
-    <>
-      {children}
-      {isFocused && <DoubleTapGuard />}
-    </>
-  );
-}
 
 export function SignedOutStack(): ReactNode {
   return (
@@ -66,10 +55,7 @@ export function SignedInStack(): ReactNode {
     );
   }
   return (
-    <Stack.Navigator
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ children }) => <GuardedScreen>{children}</GuardedScreen>}
-    >
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderStackLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Planner" component={PlannerScreen} options={PLANNER_OPTIONS} />
       <Stack.Screen name="FlightDetails" component={FlightDetailsScreen} />

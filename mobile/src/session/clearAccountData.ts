@@ -45,6 +45,7 @@ export async function clearAccountData(
   store: RecordStore,
   { discardLocalWork }: { discardLocalWork: boolean },
 ): Promise<void> {
+  if (!discardLocalWork) await store.loadHistory();
   const entries = discardLocalWork ? [] : store.listEntries();
   await removeAccountKeys(storage, store.userId, selectKeptEntries(entries));
   await removeAccountFiles(files, store.userId, entries.flatMap(listKeptFileIds));

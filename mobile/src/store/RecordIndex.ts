@@ -1,5 +1,11 @@
-import { ENTITIES, getReferencedIds, isSameValue, listEntitiesByDeleteRule } from '@vencejo/core';
-import type { Entity, EntityRecord, Fields } from '@vencejo/core';
+import {
+  ENTITIES,
+  getReferencedIds,
+  isFinishedStatus,
+  isSameValue,
+  listEntitiesByDeleteRule,
+} from '@vencejo/core';
+import type { ChecklistRun, Entity, EntityRecord, Fields, Flight } from '@vencejo/core';
 
 type AnyRecord = Fields & { id: string };
 
@@ -9,6 +15,8 @@ export class RecordIndex {
     ENTITIES.map(entity => [entity, new Map<string, AnyRecord>()]),
   );
   private readonly cachedLists = new Map<Entity, AnyRecord[]>();
+  private readonly cachedRunsByFlightId = new Map<string, ChecklistRun[]>();
+  private cachedUnfinishedFlights: Flight[] | null = null;
 
   getRecord<E extends Entity>(entity: E, id: string): EntityRecord<E> | undefined {
     return this.recordsByEntity.get(entity)?.get(id) as EntityRecord<E> | undefined;
@@ -22,6 +30,21 @@ export class RecordIndex {
     return list as EntityRecord<E>[];
   }
 
+  listUnfinishedFlights(): readonly Flight[] {
+    this.cachedUnfinishedFlights ??= this.listRecords('flight').filter(
+      flight => !isFinishedStatus(flight.status),
+    );
+    return this.cachedUnfinishedFlights;
+  }
+
+  listChecklistRuns(flightId: string): readonly ChecklistRun[] {
+    const runs =
+      this.cachedRunsByFlightId.get(flightId) ??
+      this.listRecords('checklistRun').filter(run => run.flightId === flightId);
+    this.cachedRunsByFlightId.set(flightId, runs);
+    return runs;
+  }
+
   /** Null `fields` removes the record. */
   setRecord(entity: Entity, id: string, fields: Fields | null): void {
     const records = this.recordsByEntity.get(entity);
@@ -30,6 +53,8 @@ export class RecordIndex {
     if (record) records?.set(id, record);
     else records?.delete(id);
     this.cachedLists.delete(entity);
+    if (entity === 'flight') this.cachedUnfinishedFlights = null;
+    if (entity === 'checklistRun') this.cachedRunsByFlightId.clear();
   }
 
   /** The ids of the records that are deleted together with record `id`. */

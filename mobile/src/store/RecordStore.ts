@@ -3,15 +3,18 @@ import {
   diffFields,
   ENTITY_SCHEMAS,
   getUsageMonth,
+  isSameValue,
   setOwnerField,
 } from '@vencejo/core';
 import type {
   Account,
+  ChecklistRun,
   Entity,
   EntityFields,
   EntityInput,
   EntityRecord,
   Fields,
+  Flight,
   User,
 } from '@vencejo/core';
 import { Mutex } from 'async-mutex';
@@ -20,9 +23,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/types';
 import { createEntry, enqueueChange, getLocalFields, hasLocalWork } from './entry';
 import type { ChangeContent, QueuedChange, RecordEntry } from './entry';
-import { loadAccountData, saveAccountData } from './persistence';
-import type { SyncMetadata } from './persistence';
+import { HistoryLoader } from './HistoryLoader';
+import { loadWorkingSet, readEntry, saveAccountData } from './persistence';
+import type { AccountData, SyncMetadata, WorkingSet } from './persistence';
 import { RecordIndex } from './RecordIndex';
+import { buildStartupIndex, HISTORY_ENTITIES, updateStartupIndex } from './startupIndex';
+import type { StartupIndex } from './startupIndex';
 
 export type StoreDevice = Pick<Device, 'storage' | 'createId'>;
 export type RecordPatch<E extends Entity> = Partial<EntityFields<E>>;
@@ -32,6 +38,7 @@ export interface StoreState extends SyncMetadata {
   unsyncedEntries: RecordEntry[];
   /** Grows whenever a change is queued. */
   lastSequence: number;
+  startupIndex: StartupIndex;
 }
 
 export interface StoreUpdate {
@@ -44,31 +51,57 @@ function createEmptyAccount(user: User): Account {
   return { user, usage: { used, resetsAt: getUsageMonth(Date.now()).resetsAt } };
 }
 
-/** One account's records on the phone. A write resolves, and becomes visible, once it is stored. */
+/**
+ * One account's records on the phone. A write resolves, and becomes visible, once it is stored.
+ * The store opens with its working set only, and a list that needs the history throws until
+ * `loadHistory` has read it.
+ */
 export class RecordStore {
   /** Notifies its subscribers after every write. */
   readonly state: StoreApi<StoreState>;
   readonly userId: string;
+  readonly history: HistoryLoader;
   private readonly entries = new Map<string, RecordEntry>();
   private readonly unsyncedEntries = new Map<string, RecordEntry>();
   private readonly index = new RecordIndex();
   private readonly writeMutex = new Mutex();
   private lastSequence = 0;
   private isClosed = false;
+  private isIndexVerified: boolean;
 
   private constructor(
     private readonly device: StoreDevice,
-    metadata: SyncMetadata,
-    entries: RecordEntry[],
+    user: User,
+    { metadata, startupIndex, entries, isComplete }: WorkingSet,
   ) {
-    this.userId = metadata.account.user.id;
-    entries.forEach(entry => this.indexEntry(entry));
-    this.state = createStore(() => ({ ...metadata, ...this.getQueueState() }));
+    this.userId = user.id;
+    this.isIndexVerified = isComplete;
+    this.addStoredEntries(entries);
+    this.history = new HistoryLoader({
+      storage: device.storage,
+      userId: user.id,
+      isComplete,
+      onEntriesRead: storedEntries => this.addStoredEntries(storedEntries),
+    });
+    this.state = createStore(() => ({
+      ...(metadata ?? { account: createEmptyAccount(user) }),
+      ...this.getQueueState(),
+      startupIndex,
+    }));
   }
 
   static async open(device: StoreDevice, user: User): Promise<RecordStore> {
-    const { metadata, entries } = await loadAccountData(device.storage, user.id);
-    return new RecordStore(device, metadata ?? { account: createEmptyAccount(user) }, entries);
+    return new RecordStore(device, user, await loadWorkingSet(device.storage, user.id));
+  }
+
+  /** Also rebuilds the index once, so that an error in its running totals cannot persist. */
+  async loadHistory(): Promise<void> {
+    for (const entity of HISTORY_ENTITIES) await this.history.loadEntity(entity);
+    await this.writeMutex.runExclusive(async () => {
+      if (this.isIndexVerified || this.isClosed) return;
+      await this.saveData({ entries: [], startupIndex: buildStartupIndex(this.listEntries()) });
+      this.isIndexVerified = true;
+    });
   }
 
   /** Waits for the writes in progress and rejects later ones. */
@@ -84,7 +117,25 @@ export class RecordStore {
 
   /** Unordered. The array keeps its identity until a record of `entity` changes. */
   listRecords<E extends Entity>(entity: E): readonly EntityRecord<E>[] {
+    this.history.assertLoaded(entity);
     return this.index.listRecords(entity);
+  }
+
+  /** The flights that are neither completed nor cancelled. It needs no history. */
+  listUnfinishedFlights(): readonly Flight[] {
+    return this.index.listUnfinishedFlights();
+  }
+
+  hasChecklistRunsLoaded(flightId: string): boolean {
+    return (
+      this.history.isLoaded('checklistRun') ||
+      this.listUnfinishedFlights().some(flight => flight.id === flightId)
+    );
+  }
+
+  listChecklistRuns(flightId: string): readonly ChecklistRun[] {
+    if (!this.hasChecklistRunsLoaded(flightId)) this.history.assertLoaded('checklistRun');
+    return this.index.listChecklistRuns(flightId);
   }
 
   getEntry(id: string): RecordEntry | undefined {
@@ -92,6 +143,7 @@ export class RecordStore {
   }
 
   listEntries(): RecordEntry[] {
+    HISTORY_ENTITIES.forEach(entity => this.history.assertLoaded(entity));
     return [...this.entries.values()];
   }
 
@@ -106,7 +158,8 @@ export class RecordStore {
     input: EntityInput<E>,
     id = this.createId(),
   ): Promise<string> {
-    await this.write(() => {
+    await this.commitUpdate(async () => {
+      await this.loadEntry(entity, id);
       const entry = this.entries.get(id) ?? createEntry(entity, id);
       const record = this.getRecord(entity, id);
       if (record) return this.queueEdit(entry, record, input);
@@ -123,7 +176,8 @@ export class RecordStore {
     id: string,
     patch: RecordPatch<E> | ((record: EntityRecord<E>) => RecordPatch<E>),
   ): Promise<void> {
-    return this.write(() => {
+    return this.commitUpdate(async () => {
+      await this.loadEntry(entity, id);
       const entry = this.entries.get(id);
       const record = this.getRecord(entity, id);
       if (!entry || !record) throw new Error(`Cannot update ${entity} ${id}: it does not exist`);
@@ -132,8 +186,11 @@ export class RecordStore {
   }
 
   /** Queues the deletion of a record and hides the records that belong to it. */
-  deleteRecord(id: string): Promise<void> {
-    return this.write(() => {
+  async deleteRecord(id: string): Promise<void> {
+    const entity = this.entries.get(id)?.entity;
+    if (!entity || (entity === 'flight' && !this.hasChecklistRunsLoaded(id)))
+      await this.loadHistory();
+    return this.commitUpdate(() => {
       const entry = this.entries.get(id);
       if (!entry) return { entries: [] };
       const deletion = this.queueChange(entry, { op: 'delete', fields: {} });
@@ -161,18 +218,45 @@ export class RecordStore {
     };
   }
 
+  /** Like `commitUpdate`, for an update that may read or replace any entry. */
+  async write(computeUpdate: () => StoreUpdate): Promise<void> {
+    if (!this.isIndexVerified) await this.loadHistory();
+    return this.commitUpdate(computeUpdate);
+  }
+
   /** Computes an update while no other write runs, stores it atomically, then publishes it. */
-  write(computeUpdate: () => StoreUpdate): Promise<void> {
+  private commitUpdate(computeUpdate: () => StoreUpdate | Promise<StoreUpdate>): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
       if (this.isClosed) throw new Error(`The store of user ${this.userId} is closed`);
-      const update = computeUpdate();
-      if (update.entries.length === 0 && !update.metadata) return;
-      const { account, cursor, checkpoint } = this.state.getState();
-      const metadata = update.metadata && { account, cursor, checkpoint, ...update.metadata };
-      await saveAccountData(this.device.storage, this.userId, update.entries, metadata);
-      update.entries.forEach(entry => this.indexEntry(entry));
-      this.state.setState({ ...metadata, ...this.getQueueState() });
+      const { entries, metadata } = await computeUpdate();
+      if (entries.length === 0 && !metadata) return;
+      const { account, cursor, checkpoint, startupIndex } = this.state.getState();
+      const nextIndex = updateStartupIndex(startupIndex, this.entries, entries);
+      await this.saveData({
+        entries,
+        metadata: metadata && { account, cursor, checkpoint, ...metadata },
+        startupIndex: isSameValue(startupIndex, nextIndex) ? undefined : nextIndex,
+      });
     });
+  }
+
+  private async saveData(data: AccountData): Promise<void> {
+    const { entries, metadata, startupIndex = this.state.getState().startupIndex } = data;
+    await saveAccountData(this.device.storage, this.userId, data);
+    entries.forEach(entry => this.indexEntry(entry));
+    this.state.setState({ ...metadata, ...this.getQueueState(), startupIndex });
+  }
+
+  /** Reads one entry ahead of the history, so that an edit neither waits nor overwrites it. */
+  private async loadEntry(entity: Entity, id: string): Promise<void> {
+    if (this.entries.has(id) || this.history.isLoaded(entity)) return;
+    const entry = await readEntry(this.device.storage, this.userId, { entity, id });
+    if (entry) this.addStoredEntries([entry]);
+  }
+
+  /** An entry that is already in memory may be newer than the one that was read. */
+  private addStoredEntries(entries: RecordEntry[]): void {
+    for (const entry of entries) if (!this.entries.has(entry.id)) this.indexEntry(entry);
   }
 
   private queueChange(entry: RecordEntry, content: ChangeContent): RecordEntry {
@@ -186,7 +270,7 @@ export class RecordStore {
     return { entries: diff ? [this.queueChange(entry, { op: 'put', ...diff })] : [] };
   }
 
-  private getQueueState(): Omit<StoreState, keyof SyncMetadata> {
+  private getQueueState(): Pick<StoreState, 'unsyncedEntries' | 'lastSequence'> {
     return { unsyncedEntries: [...this.unsyncedEntries.values()], lastSequence: this.lastSequence };
   }
 

@@ -1,6 +1,6 @@
 import { profileSchema } from '@vencejo/core';
-import type { Entity, EntityRecord, Profile, User } from '@vencejo/core';
-import { useMemo } from 'react';
+import type { ChecklistRun, Entity, EntityRecord, Flight, Profile, User } from '@vencejo/core';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useActiveAccount } from '../session/contexts';
@@ -11,18 +11,56 @@ export function useRecordStore(): RecordStore {
   return useActiveAccount().store;
 }
 
+/** Suspends the calling component until every record of `entity` is in memory. */
+function suspendUntilLoaded({ history }: RecordStore, entity: Entity): never {
+  // React's `use` must be called again once the promise resolves, which the callers do not do.
+  throw history.state.getState().error ?? history.loadEntity(entity);
+}
+
+/** Starts reading the history once the first screen is on display. */
+export function useHistoryPreload(): void {
+  const store = useRecordStore();
+  // The screens that need the history, and sync, report a failure.
+  useEffect(() => void store.loadHistory().catch(() => undefined), [store]);
+}
+
+/** Undefined means that the record does not exist: the hook suspends while it may be in the history. */
 export function useRecord<E extends Entity>(
   entity: E,
   id: string | null | undefined,
 ): EntityRecord<E> | undefined {
   const store = useRecordStore();
-  return useStore(store.state, () => (id ? store.getRecord(entity, id) : undefined));
+  const record = useStore(store.state, () => (id ? store.getRecord(entity, id) : undefined));
+  if (id && !record && !store.history.isLoaded(entity)) suspendUntilLoaded(store, entity);
+  return record;
 }
 
-/** Unordered, and including the records that team mates share with this account. */
+/** Like `useRecords`, but returns null in place of suspending. */
+export function useRecordsIfLoaded<E extends Entity>(entity: E): readonly EntityRecord<E>[] | null {
+  const store = useRecordStore();
+  const isLoaded = useStore(store.history.state, () => store.history.isLoaded(entity));
+  return useStore(store.state, () => (isLoaded ? store.listRecords(entity) : null));
+}
+
+/** Unordered, and including team mates' shared records. Suspends until the list is complete. */
 export function useRecords<E extends Entity>(entity: E): readonly EntityRecord<E>[] {
   const store = useRecordStore();
-  return useStore(store.state, () => store.listRecords(entity));
+  return useRecordsIfLoaded(entity) ?? suspendUntilLoaded(store, entity);
+}
+
+/** The flights that are neither completed nor cancelled. It never suspends. */
+export function useUnfinishedFlights(): readonly Flight[] {
+  const store = useRecordStore();
+  return useStore(store.state, () => store.listUnfinishedFlights());
+}
+
+/** Suspends only for a finished flight. */
+export function useFlightChecklistRuns(flightId: string): readonly ChecklistRun[] {
+  const store = useRecordStore();
+  const runs = useStore(store.state, () =>
+    store.hasChecklistRunsLoaded(flightId) ? store.listChecklistRuns(flightId) : null,
+  );
+  return runs ?? suspendUntilLoaded(store, 'checklistRun');
 }
 
 /** The identity, plan and team role as of the last sync. `useProfile` has the editable fields. */

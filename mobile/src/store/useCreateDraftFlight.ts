@@ -21,7 +21,8 @@ interface DraftOptions {
   template?: Flight;
 }
 
-function findLatestFlight(store: RecordStore): Flight | undefined {
+async function findLatestFlight(store: RecordStore): Promise<Flight | undefined> {
+  await store.history.loadEntity('flight');
   let latest: Flight | undefined;
   for (const flight of store.listRecords('flight')) {
     const isCandidate = flight.pilotId === store.userId && flight.droneId !== null;
@@ -44,8 +45,8 @@ export function useCreateDraftFlight(): (
   const store = useRecordStore();
   const profile = useProfile();
 
-  return (plan, { placeName, template }) => {
-    const precedent = template ?? findLatestFlight(store);
+  return async (plan, { placeName, template }) => {
+    const precedent = template ?? (await findLatestFlight(store));
     const drone = chooseDrone(store, precedent);
     const category =
       precedent && precedent.droneId === drone?.id ? precedent.category : getDefaultCategory(drone);

@@ -61,6 +61,7 @@ export class SyncEngine {
   private async runAndReport(): Promise<boolean> {
     this.status.setState({ isSyncing: true });
     try {
+      await this.scope.store.loadHistory();
       await this.retryTransientHolds();
       // Entries kept from an earlier session may predate a restore or a change of team.
       if (hasUnreconciledEntries(this.scope.store)) await pullChanges(this.scope);

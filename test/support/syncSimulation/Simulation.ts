@@ -3,10 +3,12 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { hasErrorCode } from '../../../mobile/src/api/errors';
+import { HISTORY_ENTITIES } from '../../../mobile/src/store/startupIndex';
 import { sessions } from '../../../server/src/db/schema/auth';
 import { usageClaims } from '../../../server/src/db/schema/usage';
 import { users } from '../../../server/src/db/schema/users';
 import type { TestAccount, TestServer } from '../../../server/test/support/testServer';
+import { expectConsistentLaunch } from '../expectConsistentLaunch';
 import { passRequest, TestPhone } from '../TestPhone';
 import type { RequestHandler } from '../TestPhone';
 import { ActionLog, findLostTokens } from './ActionLog';
@@ -40,8 +42,11 @@ export class Simulation {
 
   async run(): Promise<SimulationResult> {
     await this.setUpAccount();
-    for (let step = 0; step < STEP_COUNT; step++)
-      await this.runStep(this.random.pickItem(this.phones)!);
+    for (let step = 0; step < STEP_COUNT; step++) {
+      const phone = this.random.pickItem(this.phones)!;
+      await this.runStep(phone);
+      await expectConsistentLaunch(phone);
+    }
     await this.server.db
       .update(users)
       .set({ plan: 'pro' })
@@ -79,12 +84,23 @@ export class Simulation {
 
   private async runStep(phone: TestPhone) {
     const percentile = this.random.drawInteger(100);
-    if (percentile < 68) return this.runAction(phone);
-    if (percentile < 90) return this.syncPhone(phone, this.createFaultyHandler(phone));
-    if (percentile < 94) return this.repeatPush();
-    if (percentile < 97) return phone.restart();
+    if (percentile < 64) return this.runAction(phone);
+    if (percentile < 86) return this.syncPhone(phone, this.createFaultyHandler(phone));
+    if (percentile < 90) return this.repeatPush();
+    if (percentile < 97) return this.restartPhone(phone);
     if (percentile < 99) return phone.signOut().then(() => this.signIn(phone));
     await this.server.db.delete(sessions).where(eq(sessions.userId, this.account.user.id));
+  }
+
+  /** Leaves the history unread, or reads part or all of it while the pilot makes an edit. */
+  private async restartPhone(phone: TestPhone) {
+    await phone.restart();
+    const entities = HISTORY_ENTITIES.slice(
+      0,
+      this.random.drawInteger(HISTORY_ENTITIES.length + 1),
+    );
+    const loads = entities.map(entity => phone.store.history.loadEntity(entity));
+    await Promise.all([...loads, this.runAction(phone)]);
   }
 
   private runAction(phone: TestPhone) {

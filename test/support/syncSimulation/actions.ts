@@ -32,13 +32,22 @@ export interface ActionScope {
 }
 type Action = (scope: ActionScope) => Promise<unknown>;
 
+/** Before the history is loaded, screens show only unfinished flights and their checklists. */
+function listVisibleRecords<E extends Entity>({ store }: TestPhone, entity: E) {
+  if (store.history.isLoaded(entity)) return store.listRecords(entity);
+  const flights = store.listUnfinishedFlights();
+  const records =
+    entity === 'flight' ? flights : flights.flatMap(({ id }) => store.listChecklistRuns(id));
+  return records as readonly EntityRecord<E>[];
+}
+
 /** Runs `action` on a random record of `entity`, if the phone has one. */
 function withRecord<E extends Entity>(
   entity: E,
   action: (scope: ActionScope, record: EntityRecord<E>) => Promise<unknown>,
 ): Action {
   return async scope => {
-    const record = scope.random.pickItem(scope.phone.store.listRecords(entity));
+    const record = scope.random.pickItem(listVisibleRecords(scope.phone, entity));
     if (record) await action(scope, record);
   };
 }
@@ -61,8 +70,7 @@ function buildPlan({ phone, random, log }: ActionScope, flightId: string) {
 }
 
 function listRunIds(phone: TestPhone, flightId: string) {
-  return phone.store
-    .listRecords('checklistRun')
+  return listVisibleRecords(phone, 'checklistRun')
     .filter(run => run.flightId === flightId)
     .map(run => run.id);
 }
@@ -156,8 +164,8 @@ const deleteDraft = withRecord('flight', async (scope, flight) => {
 });
 
 const deleteUnusedDrone = withRecord('drone', async (scope, drone) => {
-  const flights = scope.phone.store.listRecords('flight');
-  if (flights.every(flight => flight.droneId !== drone.id)) await deleteRecord(scope, drone);
+  const { droneTotals } = scope.phone.store.state.getState().startupIndex;
+  if (!droneTotals[drone.id]) await deleteRecord(scope, drone);
 });
 
 export function discardIssue({ phone, log }: ActionScope, { kind, entry, dependents }: SyncIssue) {

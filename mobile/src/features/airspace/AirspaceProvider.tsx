@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useDevice } from '../../device';
 import { useIsOnline, useNow } from '../../hooks';
 import { useApi } from '../../session';
-import { getAccountPath, useRecords, useRecordStore } from '../../store';
+import { getAccountPath, useUnfinishedFlights, useRecordStore } from '../../store';
 import { AirspaceCache } from './cache/AirspaceCache';
 import { listFlightTiles, prefetchFlights, selectUpcomingFlights } from './cache/flightPrefetch';
 import { AirspaceCacheContext } from './hooks/useAirspaceCache';
@@ -16,7 +16,7 @@ const PREFETCH_DEBOUNCE_MS = 1000;
 /** Keeps on the phone, and up to date, the airspace of the pilot's upcoming flights. */
 function useFlightTilePrefetch(cache: AirspaceCache): void {
   const store = useRecordStore();
-  const flights = useRecords('flight');
+  const flights = useUnfinishedFlights();
   const isOnline = useIsOnline();
   const nowMs = useNow(PREFETCH_INTERVAL_MS);
 

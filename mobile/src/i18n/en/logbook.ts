@@ -12,6 +12,7 @@ export const logbook = {
     to: 'To',
     clear: 'Clear filters',
   },
+  loading: 'Loading your flights…',
   emptyTitle: 'No flights yet',
   emptyHint: 'Every flight that you plan or fly is kept here, with or without signal.',
   noMatchTitle: 'No flights match',

@@ -14,6 +14,7 @@ export const logbook: typeof english = {
     to: 'Hasta',
     clear: 'Quitar los filtros',
   },
+  loading: 'Cargando tus vuelos…',
   emptyTitle: 'Aún no hay vuelos',
   emptyHint: 'Aquí se guarda cada vuelo que planificas o realizas, con o sin cobertura.',
   noMatchTitle: 'Ningún vuelo coincide',

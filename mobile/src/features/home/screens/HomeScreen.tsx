@@ -3,13 +3,13 @@ import type { Flight } from '@vencejo/core';
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { useNow, useRootNavigation } from '../../../hooks';
-import { useProfile, useRecords } from '../../../store';
+import { useProfile, useUnfinishedFlights } from '../../../store';
 import { HomeView } from './HomeScreen.view';
 
 export function HomeScreen(): ReactNode {
   const { navigate } = useRootNavigation();
   const { id: userId, name } = useProfile();
-  const flights = useRecords('flight');
+  const flights = useUnfinishedFlights();
   const nowMs = useNow();
   const upcomingFlights = useMemo(
     () =>

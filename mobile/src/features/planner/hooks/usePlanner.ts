@@ -1,6 +1,6 @@
 import type { Flight } from '@vencejo/core';
 import { useMemo, useState } from 'react';
-import { useRecords, useRecordStore } from '../../../store';
+import { useRecordsIfLoaded, useRecordStore } from '../../../store';
 import type { DraftPlan } from '../../../store/useCreateDraftFlight';
 import { useAirspaceCheck } from '../../airspace';
 import type { AirspaceResult } from '../../airspace';
@@ -43,12 +43,13 @@ export interface Planner {
   savePlan(): void;
 }
 
+/** Empty until the history is loaded, so that the map does not wait for it. */
 function useOwnFlights(): Flight[] {
   const store = useRecordStore();
-  const flights = useRecords('flight');
+  const flights = useRecordsIfLoaded('flight');
   return useMemo(
     () =>
-      flights
+      (flights ?? [])
         .filter(flight => store.isOwnRecord(flight.id))
         .sort((a, b) => Date.parse(b.plannedStart) - Date.parse(a.plannedStart)),
     [store, flights],

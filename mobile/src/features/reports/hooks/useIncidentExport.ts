@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../device';
 import type { ShareRequest } from '../../../device';
 import { requestConfirmation } from '../../../feedback';
+import { useRecordStore } from '../../../store';
 import { useAttachmentFiles } from '../../attachments';
 import { createIncidentReport } from '../documents/incidentReport';
 import { loadPhotoUris } from '../loadPhotoUris';
@@ -16,11 +17,13 @@ export function useIncidentExport(): (
 ) => Promise<void> {
   const { t } = useTranslation();
   const { files } = useDevice();
+  const store = useRecordStore();
   const attachmentFiles = useAttachmentFiles();
   const context = useDocumentContext();
   const shareAsPdf = usePdfSharing();
 
   return async (incidents, target) => {
+    await store.loadHistory();
     const attachments = incidents.flatMap(incident => incident.attachments);
     const photoUris = await loadPhotoUris(attachments, async attachment =>
       files.readBase64(await attachmentFiles.ensureLocalPath(attachment)),

@@ -1,7 +1,7 @@
 import type { ReportKind } from '@vencejo/core';
 import { useRef } from 'react';
 import { useDevice } from '../../../device';
-import { useUnreadableDroneMinutes } from '../../../store';
+import { useRecordStore, useUnreadableDroneMinutes } from '../../../store';
 import { useAirspaceCache } from '../../airspace';
 import { useLimitGate, useReportClaim } from '../../plans';
 import type { PrintableDocument } from '../documents/createDocument';
@@ -22,6 +22,7 @@ interface ReportExport {
 
 export function useReportExport(): ReportExport {
   const { createId } = useDevice();
+  const store = useRecordStore();
   const unreadable = useUnreadableDroneMinutes();
   const context = useDocumentContext();
   const airspaceCache = useAirspaceCache();
@@ -33,6 +34,7 @@ export function useReportExport(): ReportExport {
   const unconfirmedClaimId = useRef<string | null>(null);
 
   async function createReport(request: ReportRequest): Promise<PrintableDocument> {
+    await store.loadHistory();
     switch (request.kind) {
       case 'flight': {
         const { geometry, zoneHits } = request.flight;

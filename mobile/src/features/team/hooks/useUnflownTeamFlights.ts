@@ -1,12 +1,12 @@
 import { compareFlightStarts, isPreFlightStatus } from '@vencejo/core';
 import type { Flight } from '@vencejo/core';
 import { useMemo } from 'react';
-import { useRecords, useUser } from '../../../store';
+import { useUnfinishedFlights, useUser } from '../../../store';
 
 /** The team's flights that have not started, earliest first. */
 export function useUnflownTeamFlights(): Flight[] {
   const { teamId } = useUser();
-  const flights = useRecords('flight');
+  const flights = useUnfinishedFlights();
   return useMemo(
     () =>
       flights
