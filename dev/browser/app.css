@@ -29,3 +29,12 @@ input,
 textarea {
   outline: none;
 }
+
+/*
+ * A covered screen keeps its layout, as it does on a phone. Under React Navigation's
+ * `display: none`, FlashList measures every row as 0 px high and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
