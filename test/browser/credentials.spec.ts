@@ -134,6 +134,22 @@ test('an image attached offline opens offline after a restart', async ({ app }) 
   await expect(app.page.getByRole('img', { name: 'card.png' })).toBeAttached();
 });
 
+test('the Sync screen lists a file until it is uploaded', async ({ app }) => {
+  await signInWithCredential(app, 400);
+  await openSavedCredential(app);
+  await app.setDeviceState({ isOffline: true });
+  await attachImage(app, 'card.png');
+  await app.getButton(app.t('common.save')).click();
+  await expect(app.getText(app.t('attachments.status.queued'))).toBeVisible();
+
+  await app.launch();
+  await app.page.getByTestId('sync-indicator').click();
+  await expect(app.getText('card.png')).toBeVisible();
+  await app.saveScreenshot('sync-uploads');
+  await app.setDeviceState({ isOffline: false });
+  await expect(app.getText(app.t('sync.uploadsTitle'))).toBeHidden();
+});
+
 test('saving a form keeps an upload that finished while it was open', async ({ app }) => {
   await signInWithCredential(app, 400);
   await openSavedCredential(app);

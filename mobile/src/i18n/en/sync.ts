@@ -18,6 +18,7 @@ export const sync = {
     lastSynced: 'Last synced {{time}}',
   },
   waitingTitle: 'Waiting to be sent',
+  uploadsTitle: 'Files waiting to upload',
   moreRecords: 'and {{count}} more',
   dependents: 'Waiting for this',
   pendingDeletion: 'To be deleted',

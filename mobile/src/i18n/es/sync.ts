@@ -20,6 +20,7 @@ export const sync: typeof english = {
     lastSynced: 'Última vez: {{time}}',
   },
   waitingTitle: 'Pendiente de enviar',
+  uploadsTitle: 'Archivos pendientes de subir',
   moreRecords: 'y {{count}} más',
   dependents: 'A la espera de esto',
   pendingDeletion: 'Se eliminará',

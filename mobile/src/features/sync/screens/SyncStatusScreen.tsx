@@ -3,8 +3,9 @@ import { useStore } from 'zustand';
 import { showErrorToast } from '../../../feedback';
 import { useFormatter } from '../../../i18n';
 import { useActiveAccount } from '../../../session';
+import { useWaitingUploads } from '../../attachments';
 import { describeIssue } from '../describeIssue';
-import { describeRecord } from '../describeRecord';
+import { describeRecord, describeRecordName } from '../describeRecord';
 import { useIssueActions } from '../hooks/useIssueActions';
 import { useSyncState } from '../hooks/useSyncState';
 import { useSyncSummary } from '../hooks/useSyncSummary';
@@ -15,6 +16,7 @@ export function SyncStatusScreen(): ReactNode {
   const formatter = useFormatter();
   const summary = useSyncSummary();
   const state = useSyncState(summary);
+  const waitingUploads = useWaitingUploads();
   const getIssueActions = useIssueActions();
   const lastSyncedAtMs = useStore(sync.status, status => status.lastSyncedAtMs);
 
@@ -31,6 +33,12 @@ export function SyncStatusScreen(): ReactNode {
         ...getIssueActions(issue),
       }))}
       waitingRecords={summary.waitingEntries.map(entry => describeRecord(store, entry))}
+      waitingUploads={waitingUploads.map(({ entity, recordId, attachment }) => ({
+        id: attachment.id,
+        entity,
+        title: attachment.name,
+        subtitle: describeRecordName(store, recordId),
+      }))}
       onSync={syncAndReport}
     />
   );

@@ -15,6 +15,7 @@ interface SyncStatusViewProps {
   lastSyncedTime: string | null;
   issues: IssueCardProps[];
   waitingRecords: RecordLabel[];
+  waitingUploads: RecordLabel[];
   onSync(): unknown;
 }
 
@@ -23,6 +24,7 @@ export function SyncStatusView({
   lastSyncedTime,
   issues,
   waitingRecords,
+  waitingUploads,
   onSync,
 }: SyncStatusViewProps): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +57,11 @@ export function SyncStatusView({
       {waitingRecords.length > 0 && (
         <Card>
           <RecordLabelList title={t('sync.waitingTitle')} records={waitingRecords} />
+        </Card>
+      )}
+      {waitingUploads.length > 0 && (
+        <Card>
+          <RecordLabelList title={t('sync.uploadsTitle')} records={waitingUploads} />
         </Card>
       )}
     </Screen>
