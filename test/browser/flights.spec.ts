@@ -3,6 +3,7 @@ import { buildFlightFields } from '../../core/test/support/records';
 import { createRecord, pullAllRecords } from '../../server/test/support/syncRequests';
 import { expect, test } from '../support/fixtures';
 import {
+  confirmTakeOff,
   fetchServerFields,
   openFlightFromLogbook,
   signInWithFlight,
@@ -83,7 +84,7 @@ test('acceptance 5: Start flight is disabled, and says why, until the pre-flight
   await app.getButton(app.t('checklists.complete')).click();
   await app.getButton(app.t('flights.actions.start')).click();
   await app.saveScreenshot('flight-take-off');
-  await app.getButton(app.t('flights.takeOff.confirm')).click();
+  await confirmTakeOff(app);
   await expect(app.page.getByRole('timer')).toBeVisible();
 });
 

@@ -40,6 +40,14 @@ export async function tickAllItems(app: AppDriver) {
   }
 }
 
+/** Ticks the checks that the take-off sheet adds, which depend on the time of day, and starts. */
+export async function confirmTakeOff(app: AppDriver) {
+  await expect(app.getText(app.t('flights.takeOff.hint'))).toBeVisible();
+  for (const checkbox of await app.page.getByRole('dialog').getByRole('checkbox').all())
+    await checkbox.click();
+  await app.getButton(app.t('flights.takeOff.confirm')).click();
+}
+
 export async function fetchServerFields(account: TestAccount, recordId: string) {
   return (await pullAllRecords(account)).find(record => record.id === recordId)?.fields;
 }

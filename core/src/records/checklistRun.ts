@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { lonLatSchema } from './area';
 import { createTextSchema, idSchema, instantSchema, labelSchema, makeOptional } from './fields';
 
 export const CHECKLIST_PHASES = ['planning', 'preflight', 'postflight'] as const;
@@ -16,9 +17,14 @@ export const checklistItemSchema = z.object({
 });
 export type ChecklistItem = z.output<typeof checklistItemSchema>;
 
+const checklistSubjectSchema = z.object({ droneId: makeOptional(idSchema), center: lonLatSchema });
+export type ChecklistSubject = z.output<typeof checklistSubjectSchema>;
+
 export const checklistRunSchema = z.object({
   flightId: idSchema,
   phase: z.enum(CHECKLIST_PHASES),
   items: z.array(checklistItemSchema).max(100),
   completedAt: makeOptional(instantSchema),
+  /** The flight's drone and site when the run was completed. */
+  subject: makeOptional(checklistSubjectSchema),
 });

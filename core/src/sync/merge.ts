@@ -23,6 +23,7 @@ const DERIVED_FIELDS = new Set([
   'reporterId',
   'createdAt',
   'completedAt',
+  'subject',
   'flownWhile',
   'planVersion',
   'approval',

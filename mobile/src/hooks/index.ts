@@ -6,5 +6,6 @@ export * from './useIsOnline';
 export * from './useNow';
 export * from './useOpenUrl';
 export * from './useRootNavigation';
+export * from './useSaveOnLeave';
 export * from './useSettledValue';
 export * from './useToday';

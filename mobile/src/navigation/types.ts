@@ -20,7 +20,7 @@ export type RootStackParams = {
 
   /** `flightId` edits that flight's area; `templateFlightId` starts a new flight from a copy. */
   Planner: { flightId?: string; templateFlightId?: string } | undefined;
-  FlightDetails: { flightId: string };
+  FlightDetails: { flightId: string; wizardDroneId?: string };
   ChecklistRun: { flightId: string; phase: ChecklistPhase };
   FlightLog: { flightId: string };
 

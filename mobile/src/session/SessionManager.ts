@@ -119,6 +119,8 @@ export class SessionManager {
     await this.device.secureStore.clearToken();
     this.state.setState({ status: 'signedOut', expiredEmail }, true);
     await account.sync.stop();
+    // Screens save their pending input as they unmount, and those writes must precede the close.
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
     await account.store.close();
     await account.sessionStorage.close();
   }

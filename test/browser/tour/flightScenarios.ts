@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { SAMPLE_SITES } from '../../../dev/providers/enaire/sampleSites';
-import { tickAllItems } from '../../support/flights';
+import { confirmTakeOff, tickAllItems } from '../../support/flights';
 import { PlannerDriver } from '../../support/PlannerDriver';
 import type { TourDriver } from './TourDriver';
 
@@ -66,7 +66,7 @@ async function visitTakeOffAndLanding(tour: TourDriver) {
   await tour.pressButton(t('checklists.complete'));
   await tour.pressButton(t('flights.actions.start'));
   await tour.checkStop('FlightDetails', 'takeOff', t('flights.takeOff.hint'));
-  await tour.pressButton(t('flights.takeOff.confirm'));
+  await confirmTakeOff(app);
   await tour.checkStop('FlightLog', 'flying');
   await tour.pressButton(t('flights.log.land'));
   await tour.checkStop('FlightLog', 'landed', t('checklists.phases.postflight'));

@@ -79,6 +79,8 @@ export const flights = {
   takeOff: {
     title: 'Before take-off',
     hint: 'Checked again for a flight that starts now.',
+    checksTitle: 'Still to check',
+    checksHint: 'Your pre-flight checklist is out of date. Tick the remaining checks to start.',
     confirm: 'Start now',
   },
   log: {

@@ -82,6 +82,8 @@ export const flights: typeof english = {
   takeOff: {
     title: 'Antes de despegar',
     hint: 'Comprobado de nuevo para un vuelo que empieza ahora.',
+    checksTitle: 'Falta por comprobar',
+    checksHint: 'Tu lista prevuelo ya no está al día. Marca lo que falta para empezar.',
     confirm: 'Empezar ahora',
   },
   log: {

@@ -1,4 +1,10 @@
-import { getAreaCenter, getSiteTimeZone, isNightFlight, weatherWarnings } from '@vencejo/core';
+import {
+  createWeatherSnapshot,
+  getAreaCenter,
+  getSiteTimeZone,
+  isNightFlight,
+  weatherWarnings,
+} from '@vencejo/core';
 import type {
   BriefingFindings,
   Flight,
@@ -22,6 +28,20 @@ export interface Briefing {
   /** What the checklists are built from. */
   operation: Operation;
   timeZone: string;
+}
+
+/** The weather and findings that a submitted flight stores for its current plan. */
+export function createSubmissionSnapshots({
+  forecast,
+  weatherFlight,
+  findings,
+  operation,
+}: Briefing): Pick<Flight, 'isUrban' | 'weatherSnapshot' | 'briefingSnapshot'> {
+  return {
+    isUrban: operation.isUrban,
+    weatherSnapshot: createWeatherSnapshot(forecast.weather, weatherFlight),
+    briefingSnapshot: findings,
+  };
 }
 
 /** Checks a flight against the current airspace, forecast and records. */

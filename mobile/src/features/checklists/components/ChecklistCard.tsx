@@ -21,11 +21,12 @@ import {
 import { spacing } from '../../../theme';
 import type { ChecklistItemPatch } from '../hooks/useChecklist';
 import { NoteSheet } from './NoteSheet';
+import type { NoteTarget } from './NoteSheet';
 
 interface ChecklistCardProps {
   items: ChecklistItem[];
   /** Without it, the list is read-only. */
-  onUpdateItem?(index: number, patch: ChecklistItemPatch): Promise<void>;
+  onUpdateItem?(item: ChecklistItem, patch: ChecklistItemPatch): Promise<void>;
 }
 
 function ReadOnlyItem({ item: { text, note, checked } }: { item: ChecklistItem }): ReactNode {
@@ -45,17 +46,9 @@ function ReadOnlyItem({ item: { text, note, checked } }: { item: ChecklistItem }
 
 export function ChecklistCard({ items, onUpdateItem }: ChecklistCardProps): ReactNode {
   const { t } = useTranslation();
-  const [noteTarget, setNoteTarget] = useState<ChecklistItem | null>(null);
+  const [noteTarget, setNoteTarget] = useState<NoteTarget | null>(null);
   const doneCount = items.filter(isChecklistItemDone).length;
   const progressLabel = t('checklists.progress', { done: doneCount, total: items.length });
-
-  async function saveNote(note: string | null): Promise<void> {
-    await onUpdateItem?.(
-      items.findIndex(item => item.text === noteTarget?.text),
-      { note },
-    );
-    setNoteTarget(null);
-  }
 
   return (
     <>
@@ -74,14 +67,16 @@ export function ChecklistCard({ items, onUpdateItem }: ChecklistCardProps): Reac
                   title={item.text}
                   subtitle={item.note ?? undefined}
                   value={item.checked}
-                  onChange={checked => onUpdateItem(index, { checked })}
+                  onChange={checked => onUpdateItem(item, { checked })}
                 />
               </Stack>
               <IconButton
                 icon={MessageSquareText}
                 color={item.note ? 'accent' : 'textSecondary'}
                 label={t('checklists.noteFor', { item: item.text })}
-                onPress={() => setNoteTarget(item)}
+                onPress={() =>
+                  setNoteTarget({ item, onSave: note => onUpdateItem(item, { note }) })
+                }
               />
             </Row>
           ) : (
@@ -89,7 +84,7 @@ export function ChecklistCard({ items, onUpdateItem }: ChecklistCardProps): Reac
           ),
         )}
       </ListCard>
-      {noteTarget && <NoteSheet item={noteTarget} onSave={saveNote} />}
+      {noteTarget && <NoteSheet {...noteTarget} onClose={() => setNoteTarget(null)} />}
     </>
   );
 }

@@ -15,11 +15,11 @@ function ChecklistRunner({ flight, phase }: { flight: Flight; phase: ChecklistPh
   const navigation = useRootNavigation();
   const store = useRecordStore();
   const { operation, timeZone } = useBriefing(flight);
-  const checklist = useChecklist(flight.id, phase, operation);
+  const checklist = useChecklist(flight, phase, operation);
   const completesFlight = phase === 'postflight' && flight.status === 'in_progress';
 
   async function completeChecklist(): Promise<void> {
-    await checklist.completeRun();
+    if (!(await checklist.completeRun())) return;
     if (completesFlight) {
       await store.updateRecord('flight', flight.id, { status: 'completed' });
       showToast(t('checklists.flightCompleted'));

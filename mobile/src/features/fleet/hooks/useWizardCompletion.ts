@@ -1,4 +1,4 @@
-import { getDroneName, getDroneRequirements } from '@vencejo/core';
+import { getDroneRequirements } from '@vencejo/core';
 import type { Drone, EntityFields } from '@vencejo/core';
 import { useRecordEditor } from '../../../components/form';
 import { useRootNavigation } from '../../../hooks';
@@ -16,8 +16,8 @@ interface WizardContext {
 interface WizardCompletion {
   saveDrone(values: EntityFields<'drone'>): Promise<void>;
   canAssignDrone(drone: Drone): boolean;
-  /** Ends the wizard with `drone`: assigns it to the waiting flight, or else opens it. */
-  chooseDrone(drone: Drone): Promise<void>;
+  /** Ends the wizard with `drone`: returns it to the waiting flight, or else opens it. */
+  chooseDrone(drone: Drone): void;
 }
 
 export function useWizardCompletion({
@@ -38,15 +38,11 @@ export function useWizardCompletion({
     );
   }
 
-  async function chooseDrone(drone: Drone): Promise<void> {
+  function chooseDrone(drone: Drone): void {
     if (!editedDrone) editor.releaseGuard();
-    if (!flightId || !canAssignDrone(drone))
-      return navigation.replace('DroneDetail', { droneId: drone.id });
-    await store.updateRecord('flight', flightId, {
-      droneId: drone.id,
-      droneName: getDroneName(drone),
-    });
-    navigation.goBack();
+    if (flightId && canAssignDrone(drone))
+      navigation.popTo('FlightDetails', { flightId, wizardDroneId: drone.id });
+    else navigation.replace('DroneDetail', { droneId: drone.id });
   }
 
   async function saveDrone(values: EntityFields<'drone'>): Promise<void> {
@@ -59,7 +55,7 @@ export function useWizardCompletion({
     };
     const id = await editor.saveRecord(fields);
     if (editedDrone) navigation.goBack();
-    else await chooseDrone({ ...fields, id });
+    else chooseDrone({ ...fields, id });
   }
 
   return { saveDrone, canAssignDrone, chooseDrone };

@@ -4,12 +4,13 @@ import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GuidanceNotice } from '../../../components/common';
-import { Button, Sheet, Text } from '../../../components/ui';
+import { Button, CheckRow, ListCard, Section, Sheet, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { useFormatter } from '../../../i18n';
 import type { RecordPatch } from '../../../store';
 import { AirspaceChangeNotice, VerdictBanner } from '../../airspace';
 import { BriefingSummary, buildBriefingRows, useBriefing } from '../../briefing';
+import { useTakeOffChecklist } from '../../checklists';
 
 /** On a weak signal the pilot may start after this long, on data that is labelled with its age. */
 const REFRESH_TIMEOUT_MS = 6000;
@@ -30,6 +31,7 @@ export function TakeOffSheet({ flight, onStart, onClose }: TakeOffSheetProps): R
     useMemo(() => ({ ...flight, plannedStart: new Date(nowMs).toISOString() }), [flight, nowMs]),
   );
   const { airspace, forecast } = briefing;
+  const checklist = useTakeOffChecklist(flight, briefing.operation);
   const [isRefreshing, setIsRefreshing] = useState(true);
 
   const refreshData = useEffectEvent(() =>
@@ -41,7 +43,8 @@ export function TakeOffSheet({ flight, onStart, onClose }: TakeOffSheetProps): R
     return () => clearTimeout(timer);
   }, []);
 
-  function startFlight(): Promise<void> {
+  async function startFlight(): Promise<void> {
+    await checklist.saveRun();
     const startWeatherSnapshot = createWeatherSnapshot(forecast.weather, briefing.weatherFlight);
     return onStart({
       ...(airspace.isLoading ? {} : airspace.flightFields),
@@ -55,7 +58,19 @@ export function TakeOffSheet({ flight, onStart, onClose }: TakeOffSheetProps): R
       title={t('flights.takeOff.title')}
       onClose={onClose}
       footer={
-        <Button label={t('flights.takeOff.confirm')} loading={isRefreshing} onPress={startFlight} />
+        <>
+          {!checklist.isEveryItemDone && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('flights.takeOff.checksHint')}
+            </Text>
+          )}
+          <Button
+            label={t('flights.takeOff.confirm')}
+            loading={isRefreshing}
+            disabled={!checklist.isEveryItemDone}
+            onPress={startFlight}
+          />
+        </>
       }
     >
       <Text color="textSecondary">
@@ -66,6 +81,20 @@ export function TakeOffSheet({ flight, onStart, onClose }: TakeOffSheetProps): R
       <BriefingSummary
         rows={buildBriefingRows(briefing, formatter).filter(row => row.topic !== 'airspace')}
       />
+      {checklist.uncoveredItems.length > 0 && (
+        <Section title={t('flights.takeOff.checksTitle')}>
+          <ListCard>
+            {checklist.uncoveredItems.map(item => (
+              <CheckRow
+                key={item.code}
+                title={item.text}
+                value={item.checked}
+                onChange={checked => checklist.setItemChecked(item, checked)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
       <GuidanceNotice />
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { showErrorToast } from '../../../feedback';
+import { useSaveOnLeave } from '../../../hooks';
 import type { RecordPatch } from '../../../store';
 import type { FlightEditor } from './useFlightEditor';
 
@@ -16,15 +16,15 @@ export function useAutosave(
   }: { isEnabled?: boolean; extraFields?: RecordPatch<'flight'> } = {},
 ): void {
   const isFocused = useIsFocused();
-  const savePendingEdits = useEffectEvent(() => {
+  function savePendingEdits(): void {
     if (isEnabled && editor.hasValidEdits) editor.saveEdits(extraFields).catch(showErrorToast);
-  });
+  }
+  const saveLatestEdits = useEffectEvent(savePendingEdits);
 
   useEffect(() => {
-    const timer = setTimeout(() => savePendingEdits(), isFocused ? AUTOSAVE_DELAY_MS : 0);
+    const timer = setTimeout(() => saveLatestEdits(), isFocused ? AUTOSAVE_DELAY_MS : 0);
     return () => clearTimeout(timer);
   }, [editor.editedFlight, isFocused]);
 
-  useEffect(() => focusManager.subscribe(() => savePendingEdits()), []);
-  useEffect(() => () => savePendingEdits(), []);
+  useSaveOnLeave(savePendingEdits);
 }

@@ -1,16 +1,17 @@
-import { createWeatherSnapshot, getSubmittedStatus, requiresNewApproval } from '@vencejo/core';
+import { getSubmittedStatus, hasApprovedFieldChanged, requiresNewApproval } from '@vencejo/core';
 import type { Flight } from '@vencejo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../feedback';
 import { useDiscardGuard, useSettledValue } from '../../../hooks';
 import { useRecord, useUser } from '../../../store';
-import { useBriefing } from '../../briefing';
+import { createSubmissionSnapshots, useBriefing } from '../../briefing';
 import type { Briefing } from '../../briefing';
 import { useLimitGate } from '../../plans';
 import { useAutosave } from './useAutosave';
 import { useFlightEditor } from './useFlightEditor';
 import type { FlightEditor } from './useFlightEditor';
+import { useWizardDrone } from './useWizardDrone';
 
 const AIRSPACE_INPUT_FIELDS = ['maxHeightM', 'plannedStart', 'durationMin'] as const;
 
@@ -31,6 +32,7 @@ export function useFlightPlan(flight: Flight): FlightPlan {
   const user = useUser();
   const { ensureFlightAllowance } = useLimitGate();
   const editor = useFlightEditor(flight);
+  useWizardDrone(editor);
   const hasPlanChanged = AIRSPACE_INPUT_FIELDS.some(
     name => flight[name] !== editor.editedFlight[name],
   );
@@ -44,9 +46,16 @@ export function useFlightPlan(flight: Flight): FlightPlan {
   const needsApproval = getSubmittedStatus(user) === 'pending_approval';
   const hasUnapprovedEdits = needsApproval && requiresNewApproval(flight, editor.editedFlight);
   const hasNewHits = hasPlanChanged && !briefing.airspace.isLoading;
+  const hasStaleSnapshots =
+    flight.status !== 'draft' &&
+    (hasApprovedFieldChanged(flight, editor.editedFlight) ||
+      flight.isUrban !== editor.editedFlight.isUrban);
   useAutosave(editor, {
     isEnabled: !hasUnapprovedEdits,
-    extraFields: hasNewHits ? briefing.airspace.flightFields : undefined,
+    extraFields: {
+      ...(hasNewHits && briefing.airspace.flightFields),
+      ...(hasStaleSnapshots && createSubmissionSnapshots(briefing)),
+    },
   });
   useDiscardGuard(editor.hasErrors || hasUnapprovedEdits);
 
@@ -57,14 +66,11 @@ export function useFlightPlan(flight: Flight): FlightPlan {
 
   async function storeSubmission(): Promise<void> {
     const latest = await waitForChecks();
-    const { airspace, forecast, weatherFlight, findings, operation } = latest.briefing;
     const status = getSubmittedStatus(latest.user);
     await latest.editor.saveEdits({
-      ...airspace.flightFields,
+      ...latest.briefing.airspace.flightFields,
+      ...createSubmissionSnapshots(latest.briefing),
       status,
-      isUrban: operation.isUrban,
-      weatherSnapshot: createWeatherSnapshot(forecast.weather, weatherFlight),
-      briefingSnapshot: findings,
     });
     showToast(t(status === 'planned' ? 'flights.submitted.planned' : 'flights.submitted.pending'));
   }

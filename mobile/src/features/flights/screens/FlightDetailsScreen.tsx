@@ -1,4 +1,4 @@
-import { isPreFlightStatus } from '@vencejo/core';
+import { canTransition, isPreFlightStatus } from '@vencejo/core';
 import type { Flight } from '@vencejo/core';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -24,9 +24,11 @@ function EditableFlight({
 }): ReactNode {
   const navigation = useRootNavigation();
   const plan = useFlightPlan(flight);
-  const planningChecklist = useChecklist(flight.id, 'planning', plan.briefing.operation);
+  const planningChecklist = useChecklist(flight, 'planning', plan.briefing.operation);
   const [isTakingOff, setIsTakingOff] = useState(false);
   const flightId = flight.id;
+  // Sync can withdraw the approval while the take-off sheet is open.
+  if (isTakingOff && !canTransition(flight.status, 'in_progress')) setIsTakingOff(false);
 
   async function startFlight(checkFields: RecordPatch<'flight'>): Promise<void> {
     await planningChecklist.completeRun();

@@ -37,6 +37,7 @@ export function FlightPlanView({
   plan,
   planningChecklist,
   onEditArea,
+  onStart,
   ...footerProps
 }: FlightPlanViewProps): ReactNode {
   const { t } = useTranslation();
@@ -61,13 +62,23 @@ export function FlightPlanView({
     if (!(await plan.submitFlight())) scrollToSection(formRef.current);
   }
 
+  function startOrShowErrors(): void {
+    if (editor.hasErrors) scrollToSection(formRef.current);
+    else onStart();
+  }
+
   return (
     <Screen
       scrollRef={scrollRef}
       header={<Header title={t('flights.title')} actions={<FlightMenu flight={flight} />} />}
       footer={
         <>
-          <PlanFooter plan={plan} onSubmit={submitOrShowErrors} {...footerProps} />
+          <PlanFooter
+            plan={plan}
+            onSubmit={submitOrShowErrors}
+            onStart={startOrShowErrors}
+            {...footerProps}
+          />
           <DoubleTapGuard key={flight.status} />
         </>
       }

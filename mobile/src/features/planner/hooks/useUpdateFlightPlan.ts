@@ -1,9 +1,4 @@
-import {
-  createWeatherSnapshot,
-  getSubmittedStatus,
-  isSameValue,
-  requiresNewApproval,
-} from '@vencejo/core';
+import { getSubmittedStatus, isSameValue, requiresNewApproval } from '@vencejo/core';
 import type { Flight } from '@vencejo/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +7,7 @@ import { useSettledValue } from '../../../hooks';
 import { useRecordStore, useUser } from '../../../store';
 import type { RecordPatch } from '../../../store';
 import type { DraftPlan } from '../../../store/useCreateDraftFlight';
-import { useBriefing } from '../../briefing';
+import { createSubmissionSnapshots, useBriefing } from '../../briefing';
 
 const PLAN_FIELDS = ['geometry', 'maxHeightM', 'plannedStart', 'durationMin'] as const;
 
@@ -28,12 +23,7 @@ export function useUpdateFlightPlan(flight: Flight): (plan: DraftPlan) => Promis
   /** The snapshots taken at submission describe the previous site and time. */
   async function renewSnapshots(editedFlight: Flight): Promise<RecordPatch<'flight'>> {
     setBriefedFlight(editedFlight);
-    const { forecast, weatherFlight, findings, operation } = await waitForBriefing();
-    return {
-      isUrban: operation.isUrban,
-      weatherSnapshot: createWeatherSnapshot(forecast.weather, weatherFlight),
-      briefingSnapshot: findings,
-    };
+    return createSubmissionSnapshots(await waitForBriefing());
   }
 
   function confirmResubmission(): Promise<boolean> {

@@ -1,5 +1,6 @@
 import {
   CHECKLIST_PHASES,
+  findLatestChecklistRun,
   formatCoordinates,
   getAreaCenter,
   getFlownMinutes,
@@ -179,11 +180,7 @@ export function createFlightReport(
       CHECKLIST_PHASES.map(phase =>
         renderSection(
           i18n.t(`checklists.phases.${phase}`),
-          renderChecklist(
-            flight,
-            runs.find(run => run.phase === phase),
-            formatter,
-          ),
+          renderChecklist(flight, findLatestChecklistRun(runs, phase), formatter),
         ),
       ),
       flight.notes && renderSection(i18n.t('flights.fields.notes'), renderUserText(flight.notes)),

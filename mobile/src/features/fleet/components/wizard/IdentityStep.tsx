@@ -13,7 +13,7 @@ export interface IdentityStepProps {
   duplicate: Drone | undefined;
   /** Whether choosing `duplicate` assigns it to a flight instead of opening it. */
   canAssignDuplicate: boolean;
-  onChooseDuplicate(duplicate: Drone): Promise<void>;
+  onChooseDuplicate(duplicate: Drone): void;
 }
 
 export function IdentityStep({
