@@ -46,7 +46,8 @@ export class Formatter {
   }
 
   formatQuantity(value: number, symbol: string, maxFractionDigits = 0): string {
-    return this.formatNumber(value, maxFractionDigits) + NO_BREAK_SPACE + symbol;
+    const separator = symbol === '%' && this.language === 'en' ? '' : NO_BREAK_SPACE;
+    return this.formatNumber(value, maxFractionDigits) + separator + symbol;
   }
 
   formatSpeed(speedMs: number): string {

@@ -77,5 +77,21 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
+export const COMPACT_FONT_SCALE = 1.3;
+
+/** Running text doubles with the phone's text size setting; text that is already large grows less. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: COMPACT_FONT_SCALE,
+  title: 1.4,
+  heading: 1.6,
+  subheading: 1.7,
+  input: COMPACT_FONT_SCALE,
+  body: 2,
+  bodyStrong: 1.8,
+  caption: 2,
+  captionStrong: 2,
+  badge: COMPACT_FONT_SCALE,
+};
+
 /** Only floating elements cast a shadow. */
 export const floatingShadow = { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.1)' } as const;

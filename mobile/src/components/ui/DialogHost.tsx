@@ -43,8 +43,12 @@ function ConfirmationDialog({
       overlayAccessibilityLabel={t('common.close')}
       contentContainerStyle={styles.frame}
     >
-      <Animated.View style={[styles.dialog, maxSize, entrance]}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, maxSize, entrance]}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
           <Stack gap="sm" align="center">
             <IconCircle icon={icon ?? TONE_ICONS[tone]} tone={tone} size={56} />
             <Text variant="heading" role="heading" align="center">
@@ -54,21 +58,21 @@ function ConfirmationDialog({
               {message}
             </Text>
           </Stack>
-          <Stack gap="sm">
-            <Button
-              compact
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => answerConfirmation(true)}
-            />
-            <Button
-              compact
-              label={cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              onPress={() => answerConfirmation(false)}
-            />
-          </Stack>
         </ScrollView>
+        <Stack gap="sm" style={styles.actions}>
+          <Button
+            compact
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => answerConfirmation(true)}
+          />
+          <Button
+            compact
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => answerConfirmation(false)}
+          />
+        </Stack>
       </Animated.View>
     </Modal>
   );
@@ -100,5 +104,6 @@ export function DialogHost(): ReactNode {
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center' },
   dialog: { width: 320, borderRadius: radii.sheet, backgroundColor: colors.surface },
-  content: { padding: spacing.xl, gap: spacing.xl },
+  content: { padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: { padding: spacing.xl, paddingTop: spacing.lg },
 });

@@ -1,26 +1,26 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import type { ReactNode, RefObject } from 'react';
-import { Keyboard, ScrollView, TextInput } from 'react-native';
-import type { ScrollViewProps } from 'react-native';
+import { ScrollView } from 'react-native';
+import type { FocusEvent, HostInstance, LayoutChangeEvent, ScrollViewProps } from 'react-native';
 import { spacing } from '../../theme';
 
 /** Leaves room for the hint or error beneath a field. */
-const FIELD_CLEARANCE = spacing.xxl;
+const FIELD_CLEARANCE = spacing.xl;
 
-function revealFocusedField(scrollView: ScrollView | null): void {
-  const viewport = scrollView?.getNativeScrollRef();
-  const field = TextInput.State.currentlyFocusedInput();
-  if (!field || !viewport?.contains(field)) return;
+function scrollToField(scrollView: ScrollView, field: HostInstance): void {
+  const viewport = scrollView.getNativeScrollRef();
+  if (!viewport) return;
   const hiddenHeight =
     field.getBoundingClientRect().bottom +
     FIELD_CLEARANCE -
     viewport.getBoundingClientRect().bottom;
-  if (hiddenHeight > 0) scrollView?.scrollTo({ y: viewport.scrollTop + hiddenHeight });
+  if (hiddenHeight > 0)
+    scrollView.scrollTo({ y: viewport.scrollTop + hiddenHeight, animated: false });
 }
 
 /**
- * Keeps the focused field in view when the keyboard shortens the scroll view, which iOS does not
- * do for multiline fields. Its controls respond to the first tap while the keyboard is open.
+ * Keeps the focused field in view when the keyboard shortens the scroll view. Its controls respond
+ * to the first tap while the keyboard is open.
  */
 export function FormScrollView({
   ref,
@@ -28,11 +28,29 @@ export function FormScrollView({
 }: ScrollViewProps & { ref?: RefObject<ScrollView | null> }): ReactNode {
   const ownRef = useRef<ScrollView>(null);
   const scrollRef = ref ?? ownRef;
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      revealFocusedField(scrollRef.current),
-    );
-    return () => subscription.remove();
-  }, [scrollRef]);
-  return <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...props} />;
+  const focusedField = useRef<HostInstance | null>(null);
+  const previousHeight = useRef(0);
+
+  function handleFocus(event: FocusEvent): void {
+    // Events bubble out of a sheet, whose fields must not scroll the screen behind it.
+    event.stopPropagation();
+    focusedField.current = event.target;
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < previousHeight.current && scrollRef.current && focusedField.current)
+      scrollToField(scrollRef.current, focusedField.current);
+    previousHeight.current = layout.height;
+  }
+
+  return (
+    <ScrollView
+      {...props}
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onFocus={handleFocus}
+      onBlur={() => (focusedField.current = null)}
+      onLayout={handleLayout}
+    />
+  );
 }

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../theme';
+import { colors, maxFontScales, radii, sizes, spacing } from '../../theme';
 import { FieldMessage } from './FieldMessage';
 import type { FieldMessageProps } from './FieldMessage';
 import { Icon } from './Icon';
@@ -51,6 +51,7 @@ export function PickerField({
               variant="caption"
               color={error ? 'danger' : 'textSecondary'}
               numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScales.input}
               style={styles.label}
             >
               {label}

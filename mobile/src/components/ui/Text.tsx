@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import type { ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
-import { colors, tones, typography } from '../../theme';
+import { colors, maxFontScales, tones, typography } from '../../theme';
 import type { ColorName, TextVariant, Tone } from '../../theme';
+import { MaxFontScaleContext } from './FontScaleLimit';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,9 +22,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const maxFontScale = Math.min(useContext(MaxFontScaleContext), maxFontScales[variant]);
   const textColor = tone ? tones[tone].foreground : colors[color];
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[typography[variant], { color: textColor, textAlign: align, flexShrink: 1 }, style]}
     />

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import type { TextInputProps } from 'react-native-paper';
-import { colors, radii } from '../../theme';
+import { colors, maxFontScales, radii } from '../../theme';
 import { FieldMessage } from './FieldMessage';
 import type { FieldMessageProps } from './FieldMessage';
 import { Stack } from './Stack';
@@ -22,6 +22,7 @@ export function TextField({ label, error, hint, ...props }: TextFieldProps): Rea
         label={label}
         aria-label={label}
         error={Boolean(error)}
+        maxFontSizeMultiplier={maxFontScales.input}
         outlineStyle={styles.outline}
         style={styles.input}
         contentStyle={props.multiline && styles.multiline}

@@ -9,6 +9,7 @@ export * from './DialogHost';
 export * from './DoubleTapGuard';
 export * from './EmptyState';
 export * from './FieldMessage';
+export * from './FontScaleLimit';
 export * from './FormScrollView';
 export * from './Icon';
 export * from './IconButton';

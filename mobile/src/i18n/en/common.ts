@@ -26,6 +26,7 @@ export const common = {
   step: 'Step {{current}} of {{total}}',
   guidance:
     'For guidance only. Always check the official sources (ENAIRE, AESA, AEMET) before you fly.',
+  shortGuidance: 'Guidance only. Check the official sources.',
   linkFailed: 'No app on this phone can open that link.',
   tabs: { Home: 'Home', Logbook: 'Logbook', Fleet: 'Fleet', Team: 'Team', More: 'More' },
   unsaved: {

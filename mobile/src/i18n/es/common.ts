@@ -28,6 +28,7 @@ export const common: typeof english = {
   step: 'Paso {{current}} de {{total}}',
   guidance:
     'Información orientativa. Consulta siempre las fuentes oficiales (ENAIRE, AESA, AEMET) antes de volar.',
+  shortGuidance: 'Orientativo. Consulta las fuentes oficiales.',
   linkFailed: 'Ninguna app de este móvil puede abrir ese enlace.',
   tabs: { Home: 'Inicio', Logbook: 'Vuelos', Fleet: 'Flota', Team: 'Equipo', More: 'Más' },
   unsaved: {

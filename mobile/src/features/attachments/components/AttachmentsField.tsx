@@ -14,6 +14,7 @@ import {
   Banner,
   DividedList,
   FieldMessage,
+  FontScaleLimit,
   Icon,
   Row,
   Stack,
@@ -96,12 +97,14 @@ export function AttachmentsField<Values extends FieldValues>({
       {!isFull && (
         <Row align="stretch">
           {SOURCES.map(({ source, icon }) => (
-            <Touchable key={source} onPress={() => addAttachment(source)} style={styles.source}>
-              <Icon icon={icon} color="accent" size={22} />
-              <Text variant="bodyStrong" color="accent" align="center">
-                {t(`attachments.sources.${source}`)}
-              </Text>
-            </Touchable>
+            <FontScaleLimit key={source}>
+              <Touchable onPress={() => addAttachment(source)} style={styles.source}>
+                <Icon icon={icon} color="accent" size={22} />
+                <Text variant="bodyStrong" color="accent" align="center">
+                  {t(`attachments.sources.${source}`)}
+                </Text>
+              </Touchable>
+            </FontScaleLimit>
           ))}
         </Row>
       )}

@@ -3,6 +3,7 @@ import type { Drone, Flight } from '@vencejo/core';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, FieldMessage, IconButton, Row, SelectField, Stack } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks';
 import { useRecords } from '../../../store';
@@ -49,7 +50,12 @@ export function DroneField({ flight, error, onChange }: DroneFieldProps): ReactN
           onChange={selectDrone}
         />
       </Stack>
-      <IconButton icon={Plus} color="accent" label={t('flights.addDrone')} onPress={openWizard} />
+      <Stack style={styles.addButton}>
+        <IconButton icon={Plus} color="accent" label={t('flights.addDrone')} onPress={openWizard} />
+      </Stack>
     </Row>
   );
 }
+
+// Centres the button on the field's outline, which starts below the floating label.
+const styles = StyleSheet.create({ addButton: { marginTop: 7 } });

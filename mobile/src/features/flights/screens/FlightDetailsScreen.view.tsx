@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScrollView } from 'react-native';
-import { Header, Screen } from '../../../components/common';
+import { GuidanceNotice, Header, Screen } from '../../../components/common';
 import { Banner, DoubleTapGuard, ListCard, ListRow, Section } from '../../../components/ui';
 import { useNow } from '../../../hooks';
 import { describeArea, useFormatter } from '../../../i18n';
@@ -95,6 +95,7 @@ export function FlightPlanView({
               topic === 'weather' ? scrollToSection(weatherRef.current) : setOpenTopic(topic)
             }
           />
+          <GuidanceNotice compact />
         </View>
         <View ref={formRef} collapsable={false}>
           <Section title={t('flights.plan')}>
@@ -119,6 +120,7 @@ export function FlightPlanView({
               onPress={onEditArea}
             />
           </ListCard>
+          <GuidanceNotice compact />
         </Section>
         <View ref={weatherRef} collapsable={false}>
           <Section title={t('weather.title')}>

@@ -13,6 +13,7 @@ import {
   Button,
   Card,
   EmptyState,
+  FontScaleLimit,
   IconButton,
   IconCircle,
   Row,
@@ -49,9 +50,11 @@ function QuickAction({
   return (
     <Touchable onPress={onPress} style={styles.quickAction}>
       <IconCircle icon={icon} size={44} />
-      <Text variant="captionStrong" align="center">
-        {label}
-      </Text>
+      <FontScaleLimit>
+        <Text variant="captionStrong" align="center">
+          {label}
+        </Text>
+      </FontScaleLimit>
     </Touchable>
   );
 }

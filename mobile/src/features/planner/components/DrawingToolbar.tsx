@@ -13,7 +13,7 @@ import { colors, radii, spacing } from '../../../theme';
 import type { AreaEditor } from '../hooks/useAreaEditor';
 import { TOOLS } from '../model/editorState';
 import type { Tool } from '../model/editorState';
-import { floatingStyles, MAX_CONTROL_FONT_SCALE } from './floatingStyles';
+import { floatingStyles } from './floatingStyles';
 import { ValueButton } from './ValueButton';
 
 const TOOL_ICONS: Record<Tool, LucideIcon> = { circle: CircleDot, polygon: Pentagon, zones: Info };
@@ -66,7 +66,7 @@ export function DrawingToolbar(props: DrawingToolbarProps): ReactNode {
                 style={[styles.tool, isSelected && styles.selectedTool]}
               >
                 <Icon icon={TOOL_ICONS[tool]} color={color} />
-                <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+                <Text variant="badge" color={color}>
                   {t(`planner.tools.${tool}`)}
                 </Text>
               </Touchable>

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui';
 import { colors, radii, spacing } from '../../../theme';
-import { MAX_CONTROL_FONT_SCALE } from './floatingStyles';
 
 export function MapAttribution({ layers }: { layers: LayerStates }): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +12,7 @@ export function MapAttribution({ layers }: { layers: LayerStates }): ReactNode {
     <Text
       variant="caption"
       tone="neutral"
-      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+
       style={styles.attribution}
     >
       {[t('planner.map.attribution'), ...listAttributions(layers)].join(' · ')}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Icon, Row, Text, TONE_ICONS } from '../../../components/ui';
 import { radii, spacing } from '../../../theme';
 import type { Tone } from '../../../theme';
-import { floatingStyles, MAX_CONTROL_FONT_SCALE } from './floatingStyles';
+import { floatingStyles } from './floatingStyles';
 
 export interface MapNoticeProps {
   message: string;
@@ -24,11 +24,7 @@ export function MapNotice({
     <Row style={[floatingStyles.surface, floatingStyles.passThrough, styles.notice]}>
       <Row role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.message}>
         <Icon icon={icon} size={16} tone={tone} />
-        <Text
-          variant={tone === 'neutral' ? 'caption' : 'captionStrong'}
-          tone={tone}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-        >
+        <Text variant={tone === 'neutral' ? 'caption' : 'captionStrong'} tone={tone}>
           {message}
         </Text>
       </Row>

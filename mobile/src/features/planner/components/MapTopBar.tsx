@@ -7,10 +7,10 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Text, Touchable } from '../../../components/ui';
 import { radii, spacing } from '../../../theme';
-import { floatingStyles, MAX_CONTROL_FONT_SCALE } from './floatingStyles';
+import { floatingStyles } from './floatingStyles';
 
 interface MapTopBarProps {
   placeName: string | undefined;
@@ -37,9 +37,7 @@ function Shortcut({
     <Touchable onPress={onPress}>
       <Row gap="xs" style={[floatingStyles.surface, styles.shortcut]}>
         <Icon icon={icon} size={14} color="text" />
-        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {label}
-        </Text>
+        <Text variant="captionStrong">{label}</Text>
       </Row>
     </Touchable>
   );
@@ -71,7 +69,6 @@ export function MapTopBar({
               variant={placeName ? 'bodyStrong' : 'body'}
               color={placeName ? 'text' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {placeName || t('planner.search.title')}
             </Text>
@@ -85,7 +82,12 @@ export function MapTopBar({
         />
       </Row>
       {showsShortcuts && (
-        <Row wrap style={floatingStyles.passThrough}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.shortcutStrip}
+          contentContainerStyle={styles.shortcuts}
+        >
           <Shortcut
             icon={ExternalLink}
             label={t('planner.notamPortal')}
@@ -95,7 +97,7 @@ export function MapTopBar({
           {onPlanAgain && (
             <Shortcut icon={Repeat} label={t('planner.planAgain.action')} onPress={onPlanAgain} />
           )}
-        </Row>
+        </ScrollView>
       )}
     </>
   );
@@ -104,5 +106,8 @@ export function MapTopBar({
 const styles = StyleSheet.create({
   search: { flex: 1, borderRadius: radii.pill, paddingHorizontal: spacing.lg },
   lastRow: { marginBottom: spacing.sm },
+  // The negative margin lets large text scroll to the edges of the screen.
+  shortcutStrip: { flexGrow: 0, marginHorizontal: -spacing.md },
+  shortcuts: { gap: spacing.sm, paddingHorizontal: spacing.md },
   shortcut: { borderRadius: radii.pill, paddingHorizontal: 10, paddingVertical: spacing.sm },
 });

@@ -31,7 +31,7 @@ export function PlanFooter({
   const { maxHeightM, plannedStart, durationMin, timeZone } = settings;
 
   return (
-    <Row wrap align="stretch" style={[styles.footer, { paddingBottom }]}>
+    <Row align="stretch" style={[styles.footer, { paddingBottom }]}>
       <ValueButton
         opensEditor
         label={t('planner.height.label')}
@@ -52,7 +52,13 @@ export function PlanFooter({
         style={[styles.setting, styles.time]}
       />
       <Stack justify="center">
-        <Button label={t('common.save')} disabled={!canSave} loading={isSaving} onPress={onSave} />
+        <Button
+          compact
+          label={t('common.save')}
+          disabled={!canSave}
+          loading={isSaving}
+          onPress={onSave}
+        />
       </Stack>
     </Row>
   );
@@ -67,5 +73,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   setting: { borderWidth: 1, borderColor: colors.borderStrong, borderRadius: radii.control },
-  time: { flex: 1, minWidth: 120 },
+  time: { flex: 1 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../components/ui';
 import { spacing } from '../../../theme';
-import { MAX_CONTROL_FONT_SCALE } from './floatingStyles';
 
 interface ValueButtonProps {
   label: string;
@@ -30,13 +29,11 @@ export function ValueButton({
       onPress={onPress}
       style={[styles.button, style]}
     >
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+      <Text variant="caption" color="textSecondary">
         {caption ?? label}
       </Text>
       <Row gap="xs" justify="space-between">
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-          {value}
-        </Text>
+        <Text variant="bodyStrong">{value}</Text>
         {opensEditor && <Icon icon={ChevronDown} size={14} />}
       </Row>
     </Touchable>

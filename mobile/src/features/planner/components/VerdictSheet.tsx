@@ -87,7 +87,7 @@ export function VerdictSheet({
           <View onLayout={handleSummaryLayout} style={styles.summary}>
             {renderSummary(isExpanded ? undefined : expandSheet)}
             {/* The details end with their own notice. */}
-            {!isExpanded && <GuidanceNotice />}
+            {!isExpanded && <GuidanceNotice compact />}
           </View>
           <View aria-hidden={!isExpanded} style={styles.details}>
             {details}

@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimit } from '../../../components/ui';
 import { HitList, ZoneSheet } from '../../airspace';
 import { MapTopBar } from '../components/MapTopBar';
 import { MapWorkspace } from '../components/MapWorkspace';
@@ -13,7 +14,7 @@ import type { Planner } from '../hooks/usePlanner';
 import { styles } from './PlannerScreen.styles';
 
 /** Used until the sheet has measured its summary. */
-const ESTIMATED_SHEET_HEIGHT = 128;
+const ESTIMATED_SHEET_HEIGHT = 112;
 
 interface PlannerScreenViewProps {
   planner: Planner;
@@ -52,37 +53,39 @@ export function PlannerScreenView({
 
   return (
     <View testID="planner" style={styles.screen}>
-      <View style={styles.workspace}>
-        <MapWorkspace
-          editor={editor}
-          map={map}
-          site={site}
-          location={location}
-          topBar={topBar}
-          sheetHeight={sheetHeight}
-          onEditRadius={() => onSheetChange({ name: 'radius' })}
+      <FontScaleLimit>
+        <View style={styles.workspace}>
+          <MapWorkspace
+            editor={editor}
+            map={map}
+            site={site}
+            location={location}
+            topBar={topBar}
+            sheetHeight={sheetHeight}
+            onEditRadius={() => onSheetChange({ name: 'radius' })}
+          />
+          <VerdictSheet
+            collapsedHeight={sheetHeight}
+            onCollapsedHeightChange={setSheetHeight}
+            renderSummary={expandSheet => (
+              <PlanVerdict
+                result={airspace}
+                onPress={expandSheet}
+                onAdoptHeight={maxHeightM => settings.updateSettings({ maxHeightM })}
+              />
+            )}
+            details={<FontScaleLimit maxScale={Infinity}>{hitList}</FontScaleLimit>}
+          />
+        </View>
+        <PlanFooter
+          settings={settings}
+          canSave={airspace !== null}
+          isSaving={isSaving}
+          onEditHeight={() => onSheetChange({ name: 'height' })}
+          onEditTime={() => onSheetChange({ name: 'time' })}
+          onSave={planner.savePlan}
         />
-        <VerdictSheet
-          collapsedHeight={sheetHeight}
-          onCollapsedHeightChange={setSheetHeight}
-          renderSummary={expandSheet => (
-            <PlanVerdict
-              result={airspace}
-              onPress={expandSheet}
-              onAdoptHeight={maxHeightM => settings.updateSettings({ maxHeightM })}
-            />
-          )}
-          details={hitList}
-        />
-      </View>
-      <PlanFooter
-        settings={settings}
-        canSave={airspace !== null}
-        isSaving={isSaving}
-        onEditHeight={() => onSheetChange({ name: 'height' })}
-        onEditTime={() => onSheetChange({ name: 'time' })}
-        onSave={planner.savePlan}
-      />
+      </FontScaleLimit>
       {/* Takes all touches, so that the plan cannot change while it is being saved. */}
       {isSaving && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       {sheet && (

@@ -3,7 +3,7 @@ import type { Weather, WeatherDay, WeatherFlight, WeatherLevel } from '@vencejo/
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '../../../components/ui';
+import { FontScaleLimit, Icon, Text, Touchable } from '../../../components/ui';
 import { useFormatter } from '../../../i18n';
 import { colors, radii, spacing } from '../../../theme';
 import { SKY_ICONS, WEATHER_APPEARANCES } from '../appearance';
@@ -45,30 +45,32 @@ export function DayTab(props: DayTabProps): ReactNode {
     level !== 'clear' && describeWeatherLevel(level, t),
   ];
   return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={[styles.tab, isSelected && styles.selected]}
-    >
-      <Text variant="captionStrong" color={isSelected ? 'accent' : 'text'} align="center">
-        {isToday ? t('weather.today') : formatter.formatInstant(day.date, 'ddd D')}
-      </Text>
-      <View style={styles.sky}>
-        <Icon icon={SKY_ICONS.day[sky]} size={24} color="navy" />
-        {level !== 'clear' && (
-          <View style={styles.warningMark}>
-            <Icon {...WEATHER_APPEARANCES[level]} size={14} />
-          </View>
-        )}
-      </View>
-      <Text variant="bodyStrong">{maximum}</Text>
-      <Text variant="caption" color="textSecondary">
-        {minimum}
-      </Text>
-      <View style={[styles.dot, isFlightDay && styles.flightDot]} />
-    </Touchable>
+    <FontScaleLimit>
+      <Touchable
+        role="tab"
+        aria-selected={isSelected}
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={[styles.tab, isSelected && styles.selected]}
+      >
+        <Text variant="captionStrong" color={isSelected ? 'accent' : 'text'} align="center">
+          {isToday ? t('weather.today') : formatter.formatInstant(day.date, 'ddd D')}
+        </Text>
+        <View style={styles.sky}>
+          <Icon icon={SKY_ICONS.day[sky]} size={24} color="navy" />
+          {level !== 'clear' && (
+            <View style={styles.warningMark}>
+              <Icon {...WEATHER_APPEARANCES[level]} size={14} />
+            </View>
+          )}
+        </View>
+        <Text variant="bodyStrong">{maximum}</Text>
+        <Text variant="caption" color="textSecondary">
+          {minimum}
+        </Text>
+        <View style={[styles.dot, isFlightDay && styles.flightDot]} />
+      </Touchable>
+    </FontScaleLimit>
   );
 }
 
