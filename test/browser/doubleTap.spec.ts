@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 import { SAMPLE_SITES } from '../../dev/providers/enaire/sampleSites';
 import type { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
-import { signInWithFlight } from '../support/flights';
+import { openFlightFromLogbook, signInWithFlight } from '../support/flights';
 import { PlannerDriver } from '../support/PlannerDriver';
 
 const TAP_INTERVAL_MS = 150;
@@ -27,11 +27,6 @@ async function doubleTap(app: AppDriver, target: Locator, firstTapResult: Locato
   await app.waitUntilTappable();
 }
 
-async function openSettings(app: AppDriver) {
-  await app.signIn(await app.createPilot());
-  await app.getButton(app.t('home.settings')).click();
-}
-
 test("a double tap on the planner's Save does not also submit the flight", async ({ app }) => {
   await signInWithFlight(app);
   await new PlannerDriver(app).openAt(SAMPLE_SITES.clear.position);
@@ -41,17 +36,20 @@ test("a double tap on the planner's Save does not also submit the flight", async
 });
 
 test('a double tap on Back leaves one screen', async ({ app }) => {
-  await openSettings(app);
+  await app.signIn(await app.createPilot());
+  await app.getButton(app.t('home.settings')).click();
   await app.getText(app.t('settings.profileHint')).click();
   const signOutButton = app.getButton(app.t('settings.signOut.action'));
   await doubleTap(app, app.getButton(app.t('common.back')), signOutButton);
   await expect(signOutButton).toBeVisible();
 });
 
-test("a double tap that opens a sheet does not press the sheet's button", async ({ app, page }) => {
-  await openSettings(app);
-  await doubleTap(app, app.getButton(app.t('settings.deletion.title')), page.getByRole('dialog'));
-  await expect(page.getByRole('alertdialog')).toHaveCount(0);
+test('a double tap that opens a sheet does not close it again', async ({ app, page }) => {
+  await signInWithFlight(app);
+  await openFlightFromLogbook(app);
+  const sheet = page.getByRole('dialog');
+  await doubleTap(app, app.getButton(app.t('flights.actions.menu')), sheet);
+  await expect(sheet).toBeVisible();
 });
 
 test('a double tap on Continue advances a wizard by one step', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { visitEmptyStates, visitSettings, visitSignIn } from './tour/accountScenarios';
-import { visitFailedRequests, visitOfflineStates } from './tour/failureScenarios';
+import { visitFailedRequests, visitOfflineStates, visitRefusedWork } from './tour/failureScenarios';
 import { visitFlight, visitPlanner } from './tour/flightScenarios';
 import { visitFleet, visitPaperwork } from './tour/recordScenarios';
 import { visitTeam } from './tour/teamScenario';
@@ -18,6 +18,7 @@ const SCENARIOS = {
   team: visitTeam,
   failedRequests: visitFailedRequests,
   offlineStates: visitOfflineStates,
+  refusedWork: visitRefusedWork,
 };
 
 /** A new route does not compile until it is listed, and its scenario fails until it stops there. */

@@ -18,9 +18,9 @@ type ExtraCheck = 'axe' | 'largeText' | 'keyboard';
 
 const LARGE_FONT_SCALE = 1.3;
 const KEYBOARD_HEIGHT = 290;
+const FIELD_SELECTOR = 'textarea, input:not([role=switch])';
 /** A switch is left out because its whole row toggles it. */
-const CONTROL_SELECTOR =
-  'textarea, input:not([role=switch]), [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]';
+const CONTROL_SELECTOR = `${FIELD_SELECTOR}, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]`;
 /** A translation key, an uninterpolated value, an error code or a stringified non-value. */
 const RAW_TEXT_PATTERN =
   /^[a-z]+(\.[\w-]+)*\.(?!es$|com$|org$|test$)[\w-]+$|\{\{|\b[a-z]+(_[a-z]+)+\b|\b(undefined|null|NaN|Infinity|Invalid date)\b|\[object /;
@@ -162,15 +162,19 @@ export class TourDriver {
   /** A shorter viewport stands in for the keyboard, which the browser does not show. */
   private async checkKeyboard(stopName: string) {
     const { page } = this.app;
-    if ((await this.locateInForeground('textarea, input:not([role=switch])').count()) === 0) return;
+    const lastField = this.locateInForeground(FIELD_SELECTOR).last();
+    if ((await lastField.count()) === 0) return;
+    await lastField.focus();
     const viewport = page.viewportSize()!;
     await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+    await expect(lastField, `${stopName}: the focused field`).toBeInViewport({ ratio: 0.9 });
     await this.app.saveScreenshot(`tour-${stopName}`);
     const controls = this.locateInForeground(CONTROL_SELECTOR);
     this.addProblems(
       stopName,
       await controls.evaluateAll(findUnreachableControls, sizes.touchTarget),
     );
+    await lastField.blur();
     await page.setViewportSize(viewport);
   }
 }

@@ -1,4 +1,8 @@
 import type { Route } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { buildDroneFields } from '../../../core/test/support/records';
+import { getAppUrl } from '../../../dev/protocol';
+import { buildEdit, createRecord, postChanges } from '../../../server/test/support/syncRequests';
 import { openFlightFromLogbook, signInWithFlight } from '../../support/flights';
 import { PlannerDriver } from '../../support/PlannerDriver';
 import type { TourDriver } from './TourDriver';
@@ -72,4 +76,33 @@ export async function visitOfflineStates(tour: TourDriver) {
   await tour.goBack();
   await tour.openFromMore('Plans');
   await tour.checkStop('Plans', 'offline', t('plans.notices.offline'));
+}
+
+export async function visitRefusedWork(tour: TourDriver) {
+  const { app } = tour;
+  const { t, page } = app;
+  const { pilot, flightId } = await signInWithFlight(app);
+  await openFlightFromLogbook(app);
+  await app.setDeviceState({ isOffline: true });
+  await app.getField(t('flights.fields.title')).fill('Olivar norte');
+  await tour.goBack();
+  await tour.checkStop('Logbook', 'offline', 'Olivar norte');
+  await postChanges(
+    pilot,
+    buildEdit('flight', flightId, { title: 'Olivar sur' }, { title: 'Field survey' }),
+  );
+  await createRecord(pilot, 'drone', buildDroneFields({ model: 'Air 3S' }));
+  await app.setDeviceState({ isOffline: false });
+  await tour.pressButton(t('sync.indicator.attention', { count: 1 }));
+  await tour.checkStop('SyncStatus', 'conflict', t('sync.conflict.reapply'));
+  await tour.goBack();
+
+  await app.getTab('Fleet').click();
+  await tour.checkStop('Fleet', 'atLimit', 'DJI Air 3S');
+  await tour.pressButton(t('fleet.addDrone'));
+  await tour.checkStop('DroneWizard', 'atLimit', t('plans.exhausted.drones'));
+  await tour.pressButton(t('plans.seePlans'));
+  await tour.checkStop('Plans', 'atLimit', t('plans.reason.remedies.drones'));
+  await page.goto(getAppUrl(`vencejo://drones/${randomUUID()}`));
+  await tour.checkStop('DroneDetail', 'missing', t('common.missingRecord.title'));
 }
