@@ -83,7 +83,7 @@ async function visitLogbook(tour: TourDriver) {
   await tour.checkStop('Logbook', 'status', page.getByRole('radio'));
   await page.getByRole('radio', { name: completedStatus }).click();
   await expect(app.getText(t('common.flightStatus.planned'))).toHaveCount(0);
-  await app.getText('Molinos de Consuegra').first().click();
+  await app.getText('Obra en Illescas').first().click();
   await tour.checkStop('FlightDetails', 'completed', completedStatus);
   await tour.goBack();
 }
