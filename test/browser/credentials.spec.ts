@@ -43,6 +43,15 @@ async function openSavedCredential(app: AppDriver) {
   await app.getButton(/A1\/A3 certificate/).click();
 }
 
+async function saveImageOffline(app: AppDriver) {
+  await signInWithCredential(app, 400);
+  await openSavedCredential(app);
+  await app.setDeviceState({ isOffline: true });
+  await attachImage(app, 'card.png');
+  await app.getButton(app.t('common.save')).click();
+  await expect(app.getText(app.t('attachments.status.queued'))).toBeVisible();
+}
+
 async function listNotificationTitles(app: AppDriver) {
   return (await app.getDeviceState()).notifications.map(({ title }) => title);
 }
@@ -121,13 +130,7 @@ test('the file picker remains when the camera is denied', async ({ app }) => {
 });
 
 test('an image attached offline opens offline after a restart', async ({ app }) => {
-  await signInWithCredential(app, 400);
-  await openSavedCredential(app);
-  await app.setDeviceState({ isOffline: true });
-  await attachImage(app, 'card.png');
-  await app.getButton(app.t('common.save')).click();
-  await expect(app.getText(app.t('attachments.status.queued'))).toBeVisible();
-
+  await saveImageOffline(app);
   await app.launch();
   await openCredentials(app);
   await app.getButton(/^card\.png/).click();
@@ -135,13 +138,7 @@ test('an image attached offline opens offline after a restart', async ({ app }) 
 });
 
 test('the Sync screen lists a file until it is uploaded', async ({ app }) => {
-  await signInWithCredential(app, 400);
-  await openSavedCredential(app);
-  await app.setDeviceState({ isOffline: true });
-  await attachImage(app, 'card.png');
-  await app.getButton(app.t('common.save')).click();
-  await expect(app.getText(app.t('attachments.status.queued'))).toBeVisible();
-
+  await saveImageOffline(app);
   await app.launch();
   await app.page.getByTestId('sync-indicator').click();
   await expect(app.getText('card.png')).toBeVisible();

@@ -80,7 +80,7 @@ export const flights = {
     title: 'Before take-off',
     hint: 'Checked again for a flight that starts now.',
     checksTitle: 'Still to check',
-    checksHint: 'Your pre-flight checklist is out of date. Tick the remaining checks to start.',
+    checksHint: 'Your pre-flight checklist is out of date. Scroll down and tick what is left.',
     confirm: 'Start now',
   },
   log: {

@@ -83,7 +83,7 @@ export const flights: typeof english = {
     title: 'Antes de despegar',
     hint: 'Comprobado de nuevo para un vuelo que empieza ahora.',
     checksTitle: 'Falta por comprobar',
-    checksHint: 'Tu lista prevuelo ya no está al día. Marca lo que falta para empezar.',
+    checksHint: 'Tu lista prevuelo ya no está al día. Baja hasta el final y marca lo que falta.',
     confirm: 'Empezar ahora',
   },
   log: {
