@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { describeSiteTime, useFormatter } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button, CheckRow, Divider, Sheet, Stack, Text, TextField } from '../ui';
+import { searchFlights } from './searchFlights';
 
 interface FlightPickerSheetProps {
   title: string;
@@ -17,31 +18,6 @@ interface FlightPickerSheetProps {
   multiple?: boolean;
   onPressFlight(flightId: string): void;
   onClose(): void;
-}
-
-function removeCaseAndAccents(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-/** Records are immutable, so each flight's text is normalised once. */
-const searchTexts = new WeakMap<Flight, string>();
-
-function getSearchText(flight: Flight): string {
-  const text =
-    searchTexts.get(flight) ??
-    removeCaseAndAccents(
-      [flight.title, flight.site?.municipality, flight.droneName, flight.pilotName].join(' '),
-    );
-  searchTexts.set(flight, text);
-  return text;
-}
-
-function searchFlights(flights: readonly Flight[], query: string): Flight[] {
-  const terms = removeCaseAndAccents(query).split(/\s+/).filter(Boolean);
-  return flights.filter(flight => terms.every(term => getSearchText(flight).includes(term)));
 }
 
 /** A searchable, virtualised list of `flights`, newest first. */

@@ -6,5 +6,6 @@ export * from './Header';
 export * from './Logo';
 export * from './MissingRecordScreen';
 export * from './Screen';
+export * from './searchFlights';
 export * from './SkyHero';
 export * from './WizardScreen';

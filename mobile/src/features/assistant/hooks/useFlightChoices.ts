@@ -1,18 +1,8 @@
 import { compareFlightStarts, isUpcomingFlight } from '@vencejo/core';
 import type { Flight } from '@vencejo/core';
 import { useMemo, useState } from 'react';
+import { searchFlights } from '../../../components/common';
 import { useRecords } from '../../../store';
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
-function buildSearchText({ title, site }: Flight): string {
-  return foldText(`${title} ${site?.municipality ?? ''}`);
-}
 
 /** The flights that match every word of `query`: upcoming ones soonest first, then the rest newest first. */
 export function useFlightChoices(query: string): Flight[] {
@@ -26,15 +16,5 @@ export function useFlightChoices(query: string): Flight[] {
     ];
   }, [records, nowMs]);
 
-  // Built on the first keystroke, so that opening the picker does not wait for it.
-  const isSearching = query !== '';
-  const searchTexts = useMemo(
-    () => (isSearching ? flights.map(buildSearchText) : null),
-    [flights, isSearching],
-  );
-  if (!searchTexts) return flights;
-  const words = foldText(query).split(/\s+/);
-  return flights.filter((_flight, index) =>
-    words.every(word => searchTexts[index]?.includes(word)),
-  );
+  return useMemo(() => searchFlights(flights, query), [flights, query]);
 }
