@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, Screen, TabHeader } from '../../../components/common';
 import { Button, EmptyState } from '../../../components/ui';
-import { SyncIndicator } from '../../sync';
 import { DroneCard } from '../components/DroneCard';
 import type { DroneSummary } from '../hooks/useDroneSummaries';
 
@@ -20,7 +19,7 @@ export function FleetView({ drones, onAdd, onOpen }: FleetViewProps): ReactNode 
   return (
     <Screen
       scrollable={false}
-      header={<TabHeader title={t('common.tabs.Fleet')} actions={<SyncIndicator />} />}
+      header={<TabHeader title={t('common.tabs.Fleet')} />}
       footer={drones.length > 0 && <Button icon={Plus} {...addAction} />}
     >
       <CardList
