@@ -18,6 +18,7 @@ type ExtraCheck = 'axe' | 'largeText' | 'keyboard';
 
 const LARGE_FONT_SCALE = 1.3;
 const KEYBOARD_HEIGHT = 290;
+const LAYOUT_TIMEOUT_MS = 3000;
 const FIELD_SELECTOR = 'textarea, input:not([role=switch])';
 /** A switch is left out because its whole row toggles it. */
 const CONTROL_SELECTOR = `${FIELD_SELECTOR}, [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]`;
@@ -92,7 +93,7 @@ export class TourDriver {
 
     const stopName = `${route}-${state}`;
     await app.saveScreenshot(`tour-${stopName}`);
-    this.addProblems(stopName, await this.findLayoutProblems());
+    await this.checkLayout(stopName);
     if (this.extraChecks.includes('axe')) await this.checkAccessibility(stopName);
     if (this.extraChecks.includes('largeText')) await this.checkLargeText(`${stopName}-largeText`);
     if (this.extraChecks.includes('keyboard')) await this.checkKeyboard(`${stopName}-keyboard`);
@@ -136,6 +137,15 @@ export class TourDriver {
     return [...rawTexts.map(text => `raw text: ${text}`), ...clippedTexts, ...smallTargets];
   }
 
+  /** Labels and lists take a few frames to reposition, so only problems that persist count. */
+  private async checkLayout(stopName: string) {
+    const deadlineMs = Date.now() + LAYOUT_TIMEOUT_MS;
+    let problems = await this.findLayoutProblems();
+    while (problems.length > 0 && Date.now() < deadlineMs)
+      problems = await this.findLayoutProblems();
+    this.addProblems(stopName, problems);
+  }
+
   private async checkAccessibility(stopName: string) {
     const { violations } = await new AxeBuilder({ page: this.app.page })
       .options({ iframes: false, resultTypes: ['violations'] })
@@ -155,7 +165,7 @@ export class TourDriver {
   private async checkLargeText(stopName: string) {
     const style = await this.app.page.addStyleTag({ content: buildLargeTextCss() });
     await this.app.saveScreenshot(`tour-${stopName}`);
-    this.addProblems(stopName, await this.findLayoutProblems());
+    await this.checkLayout(stopName);
     await style.evaluate((element: Element) => element.remove());
   }
 
