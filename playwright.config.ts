@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/globalSetup.ts',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

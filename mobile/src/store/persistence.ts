@@ -5,7 +5,7 @@ import type { RecordEntry } from './entry';
 import { buildStartupIndex } from './startupIndex';
 import type { StartupIndex } from './startupIndex';
 
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 1;
 
 export interface SyncMetadata {
   account: Account;

@@ -5,7 +5,6 @@ import { describeValidationCode } from '../../i18n';
 import {
   ChipGroup,
   DateField,
-  DateTimeField,
   FieldMessage,
   NumberField,
   SelectField,
@@ -16,7 +15,6 @@ import {
 import type {
   ChipGroupProps,
   DateFieldProps,
-  DateTimeFieldProps,
   NumberFieldProps,
   SelectFieldProps,
   TextFieldProps,
@@ -99,15 +97,6 @@ export function FormDateField<Values extends FieldValues>({
       onClear={nullable ? () => onChange(null) : undefined}
     />
   );
-}
-
-export function FormDateTimeField<Values extends FieldValues>({
-  control,
-  name,
-  ...props
-}: BoundProps<Values, DateTimeFieldProps>): ReactNode {
-  const { value, onChange, error } = useFormField({ control, name });
-  return <DateTimeField {...props} value={value} error={error} onChange={onChange} />;
 }
 
 export function FormSelectField<Values extends FieldValues>({

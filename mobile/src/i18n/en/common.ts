@@ -1,8 +1,6 @@
 export const common = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
-  clear: 'Clear',
   clearField: 'Clear {{label}}',
   close: 'Close',
   continue: 'Continue',

@@ -1,10 +1,8 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  add: 'Añadir',
   back: 'Atrás',
   cancel: 'Cancelar',
-  clear: 'Borrar',
   clearField: 'Borrar {{label}}',
   close: 'Cerrar',
   continue: 'Continuar',
