@@ -28,7 +28,11 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       {...props}
-      style={[typography[variant], { color: textColor, textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
+      style={[
+        typography[variant],
+        { color: textColor, textAlign: align, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
     />
   );
 }
