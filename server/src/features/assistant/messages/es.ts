@@ -30,7 +30,7 @@ export const es: typeof en = {
   verdicts: {
     prohibited: 'Prohibido',
     permission_needed: 'Requiere permiso',
-    not_covered: 'Zona no cubierta',
+    not_covered: 'Área no cubierta',
     check_incomplete: 'Comprobación incompleta',
     conditions_apply: 'Con condiciones',
     no_published_restriction: 'No consta restricción publicada',

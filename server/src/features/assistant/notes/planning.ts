@@ -45,7 +45,7 @@ export const PLANNING_NOTES: Note[] = [
     },
     es: {
       title: 'Qué significa el resultado del espacio aéreo',
-      text: '• Prohibido: mueve la zona de vuelo.\n• Requiere permiso: una zona exige autorización o coordinación.\n• Con condiciones: lee las normas de la zona.\n• Comprobación incompleta: faltan datos o son antiguos (2 horas los NOTAM, 7 días las zonas).\n• Zona no cubierta: sale de España, y no conozco las normas de allí.\n• No consta restricción publicada: nada en los datos te afecta. No es un permiso.',
+      text: '• Prohibido: mueve la zona de vuelo.\n• Requiere permiso: una zona exige autorización o coordinación.\n• Con condiciones: lee las normas de la zona.\n• Comprobación incompleta: faltan datos o son antiguos (2 horas los NOTAM, 7 días las zonas).\n• Área no cubierta: sale de España, y no conozco las normas de allí.\n• No consta restricción publicada: nada en los datos te afecta. No es un permiso.',
       keywords:
         'veredicto, resultado, comprobación incompleta, no cubierta, no consta restricción, con condiciones, desactualizado, sin conexión, sin cobertura, extranjero, fuera de españa, requiere permiso, actualizan, sin internet, portugal, francia, andorra, gibraltar',
     },
