@@ -1,5 +1,7 @@
+import { doBboxesIntersect } from '@vencejo/core';
 import type { LonLat } from '@vencejo/core';
 import type { FeatureCollection, Geometry } from 'geojson';
+import { SPANISH_AIRSPACE_BBOX } from '../enaire/geometry';
 import { readGeodataFile } from './readGeodataFile';
 
 export interface Airfield {
@@ -18,7 +20,11 @@ export async function loadAirfields(geodataDirectory: string): Promise<Airfield[
   }: FeatureCollection<Geometry, Omit<Airfield, 'position'>> = JSON.parse(
     await readGeodataFile(geodataDirectory, 'airfields.geojson.gz'),
   );
-  return features.flatMap(({ geometry, properties }) =>
+  const airfields = features.flatMap(({ geometry, properties }) =>
     geometry.type === 'Point' ? { ...properties, position: geometry.coordinates as LonLat } : [],
+  );
+  // The source data places one Spanish airfield in West Africa.
+  return airfields.filter(({ position }) =>
+    doBboxesIntersect([...position, ...position], SPANISH_AIRSPACE_BBOX),
   );
 }
