@@ -198,3 +198,15 @@ test('the Logbook filters by status', async ({ app }) => {
   await expect(app.getText('1 flight')).toBeVisible();
   await expect(app.getText('1 h 15 min flown')).toBeVisible();
 });
+
+test("Plan again in a flight's menu creates a draft over the same area", async ({ app }) => {
+  const { pilot } = await signInWithFlight(app, { status: 'planned' });
+  await openFlightFromLogbook(app);
+  await app.getButton(app.t('flights.actions.menu')).click();
+  await app.getButton(app.t('flights.actions.planAgain')).click();
+  await app.getButton(app.t('common.save')).click();
+  const { title, geometry } = buildFlightFields();
+  await expect
+    .poll(async () => (await pullAllRecords(pilot)).find(({ fields }) => fields.status === 'draft'))
+    .toMatchObject({ fields: { title, geometry } });
+});
