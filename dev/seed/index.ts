@@ -5,11 +5,12 @@ import { eq, inArray } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../server/src/context';
 import { teams, users } from '../../server/src/db/schema/users';
+import { runTransaction } from '../../server/src/db/transaction';
 import { lockAccount } from '../../server/src/features/account/lockAccount';
+import type { LockedAccount } from '../../server/src/features/account/lockAccount';
 import { signInVerifiedEmail } from '../../server/src/features/auth';
 import { grantPlan } from '../../server/src/features/billing/grantPlan';
 import { claimMonthlyUsage } from '../../server/src/features/plans/limits';
-import type { LockedAccount } from '../../server/src/features/plans/limits';
 import { writeRecord } from '../../server/src/features/sync/recordRepository';
 import { SAMPLE_ACCOUNTS } from './accounts';
 import type { SampleAccount } from './accounts';
@@ -22,7 +23,7 @@ import { seedTeam } from './seedTeam';
 const TEAM_NAME = 'Altavista Drones';
 
 async function createAccount(context: AppContext, account: SampleAccount): Promise<Session> {
-  const { token } = await context.db.transaction(transaction =>
+  const { token } = await runTransaction(context.db, transaction =>
     signInVerifiedEmail(context, transaction, account),
   );
   return {
@@ -77,7 +78,7 @@ export async function seedAccount(
     headers: { Authorization: `Bearer ${session.token}` },
   });
   const jobs = await Promise.all(SAMPLE_JOBS.map(job => surveyJob(api, job)));
-  await context.db.transaction(async transaction => {
+  await runTransaction(context.db, async transaction => {
     const user = await lockAccount(transaction, session.user.id);
     const account = { transaction, user, now: context.getNow() };
     await insertRecord(account, 'profile', profile, user.id);

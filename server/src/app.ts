@@ -63,6 +63,8 @@ export function createApp(
 ): { app: Express; jobs: Job[] } {
   const features = createFeatures(context, storeVerifiers);
   const app = express();
+  // Express would hash every body. `GET /airspace` sets its own ETag.
+  app.disable('etag');
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.use(
     createRequestLog(context.logger),
@@ -70,9 +72,10 @@ export function createApp(
     compression({ level: GZIP_LEVEL }),
     rejectMalformedUrl,
   );
-  app.use(features.flatMap(feature => feature.publicRouter ?? []));
+  // The features share one router, because leaving a nested router takes a turn of the event loop.
+  for (const feature of features) feature.addPublicRoutes?.(app.router);
   app.use(createAuthentication(context), createJsonParser(MAX_JSON_BODY_SIZE));
-  app.use(features.flatMap(feature => feature.router ?? []));
+  for (const feature of features) feature.addRoutes?.(app.router);
   app.use(rejectUnknownRoute, createErrorHandler(context.logger));
   return { app, jobs: features.flatMap(feature => feature.jobs ?? []) };
 }

@@ -69,10 +69,9 @@ async function hashProtectedTables() {
 }
 
 function listRoutes({ stack }: Router): string[] {
-  return stack.flatMap(({ route, handle }) => {
-    if (route) return route.stack.map(({ method }) => `${method.toUpperCase()} ${route.path}`);
-    return 'stack' in handle ? listRoutes(handle as Router) : [];
-  });
+  return stack.flatMap(
+    ({ route }) => route?.stack.map(({ method }) => `${method.toUpperCase()} ${route.path}`) ?? [],
+  );
 }
 
 function sendRequest(

@@ -12,6 +12,7 @@ import {
   vi,
 } from 'vitest';
 import { buildDroneFields } from '../../core/test/support/records';
+import { runTransaction } from '../src/db/transaction';
 import { lockAccount } from '../src/features/account/lockAccount';
 import { buildCreation, postChanges, pullAllRecords } from './support/syncRequests';
 import { startTestServer } from './support/testServer';
@@ -66,7 +67,7 @@ test('a push whose connection is terminated answers 503, and takes effect when r
   const change = buildCreation('drone', buildDroneFields());
   let status: number | undefined;
   // Holding the account's lock keeps the push waiting inside its transaction.
-  const lockHolder = server.db.transaction(async transaction => {
+  const lockHolder = runTransaction(server.db, async transaction => {
     await lockAccount(transaction, account.user.id);
     [{ status }] = await Promise.all([
       postChanges(account, change),
@@ -84,7 +85,7 @@ test('a push whose connection is terminated answers 503, and takes effect when r
 test('a connection lost as its transaction begins is removed from the pool', async () => {
   const pool = server.db.$client;
   pool.once('acquire', (client: Client) => client.connection.stream.destroy());
-  await expect(server.db.transaction(async () => undefined)).rejects.toThrow('begin');
+  await expect(runTransaction(server.db, async () => undefined)).rejects.toThrow('does not answer');
   expect(pool.totalCount - pool.idleCount).toBe(0);
 });
 

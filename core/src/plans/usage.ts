@@ -23,13 +23,17 @@ export type LimitViolation = z.output<typeof limitViolationSchema>;
 
 export const PLAN_LIMIT_CODE = 'plan_limit';
 
+/** Time zone arithmetic is slow, and nearly every call falls in the same month as the last. */
+let lastMonth = { startMs: 0, endMs: 0, month: '' };
+
 /** The calendar month in Europe/Madrid that contains `nowMs`. */
 export function getUsageMonth(nowMs: number): { month: string; resetsAt: string } {
-  const monthStart = moment.tz(nowMs, MADRID_TIME_ZONE).startOf('month');
-  return {
-    month: monthStart.format('YYYY-MM'),
-    resetsAt: monthStart.clone().add(1, 'month').toISOString(),
-  };
+  if (nowMs < lastMonth.startMs || nowMs >= lastMonth.endMs) {
+    const start = moment.tz(nowMs, MADRID_TIME_ZONE).startOf('month');
+    const end = start.clone().add(1, 'month');
+    lastMonth = { startMs: start.valueOf(), endMs: end.valueOf(), month: start.format('YYYY-MM') };
+  }
+  return { month: lastMonth.month, resetsAt: new Date(lastMonth.endMs).toISOString() };
 }
 
 /** `usage` as it stands at `nowMs`: its monthly counts are zero once its month has ended. */

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Placeholder } from 'drizzle-orm';
+import type { Column, Placeholder, SQL } from 'drizzle-orm';
 import type { Queryable } from './client';
 
 type PlaceholderValues = Record<string, unknown>;
@@ -9,7 +9,7 @@ interface Statement<Result> {
 }
 
 /**
- * Returns a function that runs a prepared statement on the pool or in a transaction. Building and
+ * Returns a function that runs a prepared statement on the pool or on a connection. Building and
  * planning a simple query cost more than running it, so the frequent routes use this. `name` must
  * be unique in the server.
  */
@@ -17,11 +17,11 @@ export function defineStatement<Result>(
   name: string,
   buildQuery: (db: Queryable) => { prepare(name: string): Statement<Result> },
 ): (db: Queryable, values: PlaceholderValues) => Promise<Result> {
-  // Drizzle binds a statement to the session that prepared it.
-  const statements = new WeakMap<object, Statement<Result>>();
+  // Drizzle binds a statement to the instance that prepared it.
+  const statements = new WeakMap<Queryable, Statement<Result>>();
   return (db, values) => {
-    const statement = statements.get(db._.session) ?? buildQuery(db).prepare(name);
-    statements.set(db._.session, statement);
+    const statement = statements.get(db) ?? buildQuery(db).prepare(name);
+    statements.set(db, statement);
     return statement.execute(values);
   };
 }
@@ -30,4 +30,9 @@ export function defineStatement<Result>(
 export function createPlaceholders<Name extends string>(names: Name[]): Record<Name, Placeholder> {
   const entries = names.map(name => [name, sql.placeholder(name)]);
   return Object.fromEntries(entries);
+}
+
+/** Whether `column` is in the placeholder `ids`. */
+export function matchIds(column: Column): SQL {
+  return sql`${column} = any(${sql.placeholder('ids')})`;
 }

@@ -11,9 +11,9 @@ export type UserDataDeleter = (
 
 /** What one area contributes to the server. */
 export interface ServerFeature {
-  /** Routes that need no session. */
-  publicRouter?: Router;
-  router?: Router;
+  /** Adds the routes that need no session. */
+  addPublicRoutes?(router: Router): void;
+  addRoutes?(router: Router): void;
   jobs?: Job[];
   recordHandlers?: RecordHandlers;
   deleteUserData?: UserDataDeleter;

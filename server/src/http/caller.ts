@@ -6,7 +6,7 @@ export function setCaller(response: Response, user: User): void {
 }
 
 /**
- * The authenticated user as of the request's start, in any handler of a feature's `router`.
+ * The authenticated user as of the request's start, in any handler of a feature's `addRoutes`.
  * A write must use the user that `lockAccount` returns instead.
  */
 export function getCaller(response: Response): User {

@@ -1,8 +1,8 @@
 import { assistantHistoryPageSchema, MS_PER_DAY, MS_PER_MINUTE } from '@vencejo/core';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { reserveQuestion } from '../../src/features/assistant/exchangeRepository';
 import { MESSAGES } from '../../src/features/assistant/messages';
+import { reserveQuestion } from '../../src/features/assistant/reservations';
 import { startTestServer } from '../support/testServer';
 import type { TestAccount, TestServer } from '../support/testServer';
 import { getQuestionCount, postQuestion, QUESTION } from './support';

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { users } from '../../src/db/schema/users';
+import { runTransaction } from '../../src/db/transaction';
 import { loadUser } from '../../src/features/account/loadUser';
 import { signInVerifiedEmail } from '../../src/features/auth';
 import { createLogger } from '../../src/logger';
@@ -79,7 +80,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       language = 'en',
       plan,
     }: AccountOptions = {}) {
-      const { token, user } = await context.db.transaction(transaction =>
+      const { token, user } = await runTransaction(context.db, transaction =>
         signInVerifiedEmail(context, transaction, { email, language }),
       );
       if (plan) await context.db.update(users).set({ plan }).where(eq(users.id, user.id));

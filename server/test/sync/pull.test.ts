@@ -6,6 +6,7 @@ import {
   buildDroneFields,
   buildFlightFields,
 } from '../../../core/test/support/records';
+import { runTransaction } from '../../src/db/transaction';
 import { lockAccount } from '../../src/features/account/lockAccount';
 import { readPage } from '../../src/features/sync/page';
 import { writeRecord } from '../../src/features/sync/recordRepository';
@@ -38,7 +39,7 @@ function listIds(page: PullResponse) {
 test('a write that commits after a pull is in the next pull', async () => {
   const account = await server.createAccount();
   const id = randomUUID();
-  const pageBeforeCommit = await server.db.transaction(async transaction => {
+  const pageBeforeCommit = await runTransaction(server.db, async transaction => {
     await lockAccount(transaction, account.user.id);
     await writeRecord(
       { transaction, now: new Date(0) },

@@ -130,6 +130,20 @@ async function createFinishedRun() {
   return { fields, runId: await createRecord(account, 'checklistRun', fields) };
 }
 
+test('a change sees what an earlier change in its request wrote to the record it refers to', async () => {
+  const droneId = await createRecord(account, 'drone', buildDroneFields());
+  const retirement = buildEdit('drone', droneId, { status: 'retired' }, { status: 'active' });
+  expect(await pushForCodes(account, retirement, buildFlightCreation({ droneId }))).toEqual([
+    null,
+    'drone_retired',
+  ]);
+});
+
+test('a malformed reference fails only its own change', async () => {
+  const changes = [buildFlightCreation({ droneId: 'not-a-uuid' }), buildFlightCreation()];
+  expect(await pushForCodes(account, ...changes)).toEqual(['invalid_request', null]);
+});
+
 test('a finished checklist run can be neither edited nor deleted', async () => {
   const { fields, runId } = await createFinishedRun();
   await postChanges(

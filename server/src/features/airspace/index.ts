@@ -1,8 +1,11 @@
 import type { AppContext } from '../../context';
 import type { ServerFeature } from '../feature';
 import { createMirrorJobs } from './mirror';
-import { createAirspaceRouter } from './routes';
+import { addAirspaceRoute } from './routes';
 
 export function createAirspaceFeature(context: AppContext): ServerFeature {
-  return { router: createAirspaceRouter(context), jobs: createMirrorJobs(context) };
+  return {
+    addRoutes: router => addAirspaceRoute(router, context),
+    jobs: createMirrorJobs(context),
+  };
 }

@@ -4,6 +4,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Database } from '../../db/client';
 import { airspaceFailures, airspaceSources } from '../../db/schema/airspace';
 import type { AirspaceSourceRow } from '../../db/schema/airspace';
+import { runTransaction } from '../../db/transaction';
 import { normalizeDataset } from '../../providers/enaire/normalize';
 import type { FeatureResult } from '../../providers/enaire/normalize';
 import type { AirspaceSource, Dataset } from '../../providers/enaire/types';
@@ -76,7 +77,7 @@ export async function replaceSource(
   { source, datasets, describeCopy }: Replacement,
 ): Promise<ReplacementReport> {
   const findAirfieldElevation = await loadAirfieldElevationLookup(settings.GEODATA_DIR);
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${`airspace:${source}`}))`);
     const [previous] = await transaction
       .delete(airspaceSources)

@@ -1,5 +1,5 @@
 import { AIRSPACE_LAYERS_HEADER, encodeLayerStatesHeader } from '@vencejo/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { LRUCache } from 'lru-cache';
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
@@ -67,9 +67,9 @@ function createResponseLoader(context: AppContext): ResponseLoader {
   };
 }
 
-export function createAirspaceRouter(context: AppContext): Router {
+export function addAirspaceRoute(router: Router, context: AppContext): void {
   const loadResponse = createResponseLoader(context);
-  return Router().get('/airspace', async (request, response) => {
+  router.get('/airspace', async (request, response) => {
     const query = parseZoneQuery(request);
     const { digest, layers, gzippedBody } = await loadResponse(query, request.get('If-None-Match'));
     response.vary('Accept-Encoding').set({

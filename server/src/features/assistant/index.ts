@@ -1,6 +1,6 @@
 import { assistantQuestionSchema, MS_PER_MINUTE } from '@vencejo/core';
 import type { AssistantExchange, AssistantQuestion, User } from '@vencejo/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
@@ -10,16 +10,14 @@ import { createRateLimit } from '../../http/rateLimit';
 import type { ServerFeature } from '../feature';
 import type { WeatherLoader } from '../weather/service';
 import { createAnswerer } from './answerer';
+import { loadHistoryPage, toExchange } from './history';
 import {
   cancelExpiredReservations,
   cancelReservation,
-  loadHistoryPage,
   reserveQuestion,
   saveAnswer,
-  toExchange,
-} from './exchangeRepository';
+} from './reservations';
 
-const HISTORY_PAGE_SIZE = 20;
 const RATE_LIMIT = { name: 'assistant', maxCount: 60, windowSeconds: 60 };
 
 const historyQuerySchema = z.object({ before: z.coerce.number().int().positive().optional() });
@@ -28,7 +26,6 @@ export function createAssistantFeature(
   context: AppContext,
   loadWeather: WeatherLoader,
 ): ServerFeature {
-  const { db } = context;
   const enforceRateLimit = createRateLimit(context, RATE_LIMIT);
   const answerQuestion = createAnswerer(context, loadWeather);
 
@@ -44,34 +41,31 @@ export function createAssistantFeature(
     if (row.answer) return toExchange(row, row.answer);
     try {
       const answer = await answerQuestion(user, question);
-      await saveAnswer(db, row, answer);
+      await saveAnswer(context, row, answer);
       return toExchange(row, answer);
     } catch (error) {
-      await cancelReservation(db, row);
+      await cancelReservation(context, row);
       throw error;
     }
   }
 
-  const router = Router();
-
-  router.post('/assistant', async (request, response) => {
-    const question = parseInput(assistantQuestionSchema, request.body);
-    const user = getCaller(response);
-    await enforceRateLimit(user.id);
-    response.json(await runExchange(user, question));
-  });
-
-  router.get('/assistant/history', async (request, response) => {
-    const { before } = parseInput(historyQuerySchema, request.query);
-    const page = await loadHistoryPage(db, getCallerId(response), {
-      before,
-      pageSize: HISTORY_PAGE_SIZE,
+  function addRoutes(router: Router): void {
+    router.post('/assistant', async (request, response) => {
+      const question = parseInput(assistantQuestionSchema, request.body);
+      const user = getCaller(response);
+      await enforceRateLimit(user.id);
+      response.json(await runExchange(user, question));
     });
-    response.set('Cache-Control', 'no-store').json(page);
-  });
+
+    router.get('/assistant/history', async (request, response) => {
+      const { before } = parseInput(historyQuerySchema, request.query);
+      const page = await loadHistoryPage(context.db, getCallerId(response), before);
+      response.set('Cache-Control', 'no-store').json(page);
+    });
+  }
 
   return {
-    router,
+    addRoutes,
     jobs: [
       {
         name: 'assistant-cleanup',

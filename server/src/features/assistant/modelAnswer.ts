@@ -11,9 +11,9 @@ import type { ChatMessage, ChatServer } from '../../providers/chatCompletions';
 import { containsClearance } from './clearance';
 import { composeAnswer } from './composeAnswer';
 import type { AnswerMaterial } from './composeAnswer';
-import { loadHistoryPage } from './exchangeRepository';
 import { describeFlightCheck } from './flightCheck/describeFlightCheck';
 import type { FlightRecords } from './flightCheck/flightRecords';
+import { loadHistoryPage } from './history';
 import { searchNotes } from './search/searchNotes';
 
 const NO_ANSWER_TOKEN = 'NO_ANSWER';
@@ -65,12 +65,14 @@ async function loadRecentExchanges(
   { db, getNow }: AppContext,
   { userId, question }: ModelRequest,
 ): Promise<AssistantExchange[]> {
-  const { exchanges } = await loadHistoryPage(db, userId, { pageSize: MAX_RECENT_EXCHANGE_COUNT });
+  const { exchanges } = await loadHistoryPage(db, userId);
   const cutoffMs = getNow().getTime() - MS_PER_HOUR;
-  return exchanges.filter(
-    ({ origin, flightId, at }) =>
-      origin !== 'none' && flightId === question.flightId && Date.parse(at) > cutoffMs,
-  );
+  return exchanges
+    .slice(0, MAX_RECENT_EXCHANGE_COUNT)
+    .filter(
+      ({ origin, flightId, at }) =>
+        origin !== 'none' && flightId === question.flightId && Date.parse(at) > cutoffMs,
+    );
 }
 
 function toChatMessages({ question, passages }: AssistantExchange): ChatMessage[] {

@@ -3,7 +3,7 @@ import { eq, lt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { rateLimits, sessions, signInChallenges } from '../../db/schema/auth';
 import type { ServerFeature } from '../feature';
-import { createSignInRouter, createSignOutRouter } from './routes';
+import { addSignInRoutes, addSignOutRoute } from './routes';
 
 export { findAccountLanguage, signInVerifiedEmail } from './service';
 export { createAuthentication } from './sessions';
@@ -17,8 +17,8 @@ async function deleteExpiredRows({ db, getNow }: AppContext): Promise<void> {
 
 export function createAuthFeature(context: AppContext): ServerFeature {
   return {
-    publicRouter: createSignInRouter(context),
-    router: createSignOutRouter(context),
+    addPublicRoutes: router => addSignInRoutes(router, context),
+    addRoutes: router => addSignOutRoute(router, context),
     jobs: [
       { name: 'auth-cleanup', intervalMs: MS_PER_HOUR, run: () => deleteExpiredRows(context) },
     ],

@@ -1,5 +1,5 @@
 import { LANGUAGES, linkTokenSchema, signInProofSchema, signInRequestSchema } from '@vencejo/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { parseInput } from '../../http/errors';
@@ -17,7 +17,7 @@ const linkQuerySchema = z.object({
   language: z.enum(LANGUAGES).catch('es'),
 });
 
-export function createSignInRouter(context: AppContext): Router {
+export function addSignInRoutes(router: Router, context: AppContext): void {
   const limitEmailBurst = createRateLimit(context, {
     name: 'sign-in-email',
     maxCount: 5,
@@ -35,7 +35,6 @@ export function createSignInRouter(context: AppContext): Router {
     windowSeconds: QUARTER_HOUR_SECONDS,
   });
   const parseBody = createJsonParser('4kb');
-  const router = Router();
 
   router.post('/auth/request', ...parseBody, async (request, response) => {
     const input = parseInput(signInRequestSchema, request.body);
@@ -61,12 +60,10 @@ export function createSignInRouter(context: AppContext): Router {
     const { language, token } = parseInput(linkQuerySchema, request.query);
     response.set('Cache-Control', 'no-store').type('html').send(renderLinkPage(language, token));
   });
-
-  return router;
 }
 
-export function createSignOutRouter(context: AppContext): Router {
-  return Router().delete('/auth/session', async (request, response) => {
+export function addSignOutRoute(router: Router, context: AppContext): void {
+  router.delete('/auth/session', async (request, response) => {
     await deleteSession(context, request);
     response.status(204).end();
   });

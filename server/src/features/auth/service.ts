@@ -11,6 +11,7 @@ import type { AppContext } from '../../context';
 import type { Queryable, Transaction } from '../../db/client';
 import { signInChallenges } from '../../db/schema/auth';
 import { users } from '../../db/schema/users';
+import { runTransaction } from '../../db/transaction';
 import { HttpError } from '../../http/errors';
 import { createToken, hashSecret } from '../../http/secrets';
 import { loadUser } from '../account/loadUser';
@@ -123,7 +124,7 @@ export async function signInVerifiedEmail(
 
 export async function verifySignIn(context: AppContext, proof: SignInProof): Promise<Session> {
   // The error is thrown after the commit, so that a failed attempt stays counted.
-  const session = await context.db.transaction(async transaction => {
+  const session = await runTransaction(context.db, async transaction => {
     const challenge = await consumeChallenge(context, transaction, proof);
     return challenge && signInVerifiedEmail(context, transaction, challenge);
   });

@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE, storeReceiptSchema } from '@vencejo/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { AppContext } from '../../context';
 import { getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
@@ -23,18 +23,19 @@ export function createBillingFeature(
     maxCount: 60,
     windowSeconds: 15 * 60,
   });
-  const router = Router();
 
-  router.post('/billing/verify', async (request, response) => {
-    const receipt = parseInput(storeReceiptSchema, request.body);
-    const userId = getCallerId(response);
-    await limitVerifications(userId);
-    await verifyPurchase(context, verifiers, userId, receipt);
-    response.json(await loadAccount(context, await loadUser(context.db, userId)));
-  });
+  function addRoutes(router: Router): void {
+    router.post('/billing/verify', async (request, response) => {
+      const receipt = parseInput(storeReceiptSchema, request.body);
+      const userId = getCallerId(response);
+      await limitVerifications(userId);
+      await verifyPurchase(context, verifiers, userId, receipt);
+      response.json(await loadAccount(context, await loadUser(context.db, userId)));
+    });
+  }
 
   return {
-    router,
+    addRoutes,
     jobs: [
       {
         name: 'purchase-refresh',

@@ -5,6 +5,7 @@ import type { AppContext } from '../../context';
 import type { Transaction } from '../../db/client';
 import type { PurchaseRow } from '../../db/schema/billing';
 import { users } from '../../db/schema/users';
+import { runTransaction } from '../../db/transaction';
 import { HttpError } from '../../http/errors';
 import type { StoreSubscription } from '../../providers/stores';
 import { loadUser } from '../account/loadUser';
@@ -67,7 +68,7 @@ export function recordSubscription(
   { store, subscription, checkedAt, callerId }: StoreReading,
 ): Promise<PurchaseRow['state']> {
   const { purchaseId, plan, state, isSandbox, replacedPurchaseId } = subscription;
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockPurchases(transaction);
     const previous = await findPurchase(transaction, store, purchaseId);
     const userId = (await findBuyerId(transaction, subscription)) ?? previous?.userId ?? callerId;

@@ -2,13 +2,14 @@ import { lte } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { purchases } from '../../db/schema/billing';
 import type { PurchaseRow } from '../../db/schema/billing';
+import { runTransaction } from '../../db/transaction';
 import type { StoreVerifiers } from '../../providers/stores';
 import { lockPurchases, savePurchase } from './purchaseRepository';
 import { recomputePlan } from './recomputePlan';
 import { recordSubscription } from './recordSubscription';
 
 function deactivatePurchase({ db }: AppContext, row: PurchaseRow, checkedAt: Date): Promise<void> {
-  return db.transaction(async transaction => {
+  return runTransaction(db, async transaction => {
     await lockPurchases(transaction);
     await savePurchase(transaction, { ...row, state: 'inactive', checkedAt, nextCheckAt: null });
     await recomputePlan(transaction, row.userId, checkedAt);

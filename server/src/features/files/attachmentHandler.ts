@@ -3,8 +3,8 @@ import type { FileRef } from '@vencejo/core';
 import { and, eq, inArray } from 'drizzle-orm';
 import { fileLinks, files } from '../../db/schema/files';
 import { HttpError } from '../../http/errors';
+import type { LockedAccount } from '../account/lockAccount';
 import { enforceLimit } from '../plans/limits';
-import type { LockedAccount } from '../plans/limits';
 import type { RecordHandler } from '../sync/recordHandler';
 import { releaseUnlinkedFiles } from './fileRepository';
 

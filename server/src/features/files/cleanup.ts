@@ -6,8 +6,8 @@ import type { FileRow } from '../../db/schema/files';
 import { users } from '../../db/schema/users';
 import type { Job } from '../../jobs/scheduler';
 import type { DiskStorage } from '../../providers/disk';
-import { lockAccount } from '../account/lockAccount';
-import type { LockedAccount } from '../plans/limits';
+import { runWithAccountLock } from '../account/lockAccount';
+import type { LockedAccount } from '../account/lockAccount';
 import { releaseUnlinkedFiles } from './fileRepository';
 
 /** An upload that no record has claimed by then stops counting against the quota. */
@@ -63,19 +63,15 @@ async function removeOrphanedContent(
 }
 
 async function cleanOwnerFiles(
-  { db, getNow }: AppContext,
+  context: AppContext,
   disk: DiskStorage,
   ownerId: string,
 ): Promise<void> {
   // Account deletion removes its own directory. An unknown owner means an empty or wrong database.
-  if ((await db.$count(users, eq(users.id, ownerId))) === 0) return;
-  const runLocked = (task: (account: LockedAccount) => Promise<void>): Promise<void> =>
-    db.transaction(async transaction =>
-      task({ transaction, user: await lockAccount(transaction, ownerId), now: getNow() }),
-    );
+  if ((await context.db.$count(users, eq(users.id, ownerId))) === 0) return;
   // Two transactions, so that a rollback cannot restore a row whose content is gone.
-  await runLocked(deleteExpiredRows);
-  await runLocked(account => removeOrphanedContent(account, disk));
+  await runWithAccountLock(context, ownerId, deleteExpiredRows);
+  await runWithAccountLock(context, ownerId, account => removeOrphanedContent(account, disk));
 }
 
 export function createCleanupJob(context: AppContext, disk: DiskStorage): Job {

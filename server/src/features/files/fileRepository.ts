@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/client';
 import { fileLinks, files } from '../../db/schema/files';
 import type { FileRow } from '../../db/schema/files';
 import { records } from '../../db/schema/records';
-import type { LockedAccount } from '../plans/limits';
+import type { LockedAccount } from '../account/lockAccount';
 import { canReadRecord } from '../sync/access';
 
 /** A file is readable by its uploader and by the readers of the records that it is linked to. */

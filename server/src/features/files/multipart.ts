@@ -7,6 +7,8 @@ import { finished } from 'node:stream/promises';
 import { HttpError } from '../../http/errors';
 
 const DISCARD_TIMEOUT_MS = 3000;
+/** Lets the body keep arriving during a disk write, and makes the writes few and large. */
+const FILE_BUFFER_BYTES = 2 ** 20;
 
 function createMalformedError(): HttpError {
   return new HttpError(
@@ -25,7 +27,11 @@ function createTooLargeError(): HttpError {
 function createParser({ headers }: Request): Busboy {
   try {
     // busboy reports a file that reaches `fileSize`, so the limit is the first size refused.
-    return busboy({ headers, limits: { files: 1, fields: 0, fileSize: MAX_FILE_BYTES + 1 } });
+    return busboy({
+      headers,
+      fileHwm: FILE_BUFFER_BYTES,
+      limits: { files: 1, fields: 0, fileSize: MAX_FILE_BYTES + 1 },
+    });
   } catch {
     throw createMalformedError();
   }

@@ -48,6 +48,6 @@ async function detectMime(content: FileHandle): Promise<string> {
 /** Streams the request's file into `content`. The name and type that the client declares are ignored. */
 export async function receiveUpload(request: Request, content: FileHandle): Promise<Upload> {
   const sha256 = await readFileField(request, source => writeAndHash(source, content));
-  const { size: sizeBytes } = await content.stat();
-  return { content, sha256, sizeBytes, mime: await detectMime(content) };
+  const [{ size: sizeBytes }, mime] = await Promise.all([content.stat(), detectMime(content)]);
+  return { content, sha256, sizeBytes, mime };
 }

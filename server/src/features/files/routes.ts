@@ -1,21 +1,22 @@
 import { idSchema } from '@vencejo/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import type { AppContext } from '../../context';
 import { getCaller, getCallerId } from '../../http/caller';
 import { HttpError } from '../../http/errors';
 import type { DiskStorage } from '../../providers/disk';
+import { runWithAccountLock } from '../account/lockAccount';
 import { findReadableFile } from './fileRepository';
 import { receiveUpload } from './receiveUpload';
 import { storeUpload } from './storeUpload';
 
-export function createFilesRouter(context: AppContext, disk: DiskStorage): Router {
-  const router = Router();
-
+export function addFileRoutes(router: Router, context: AppContext, disk: DiskStorage): void {
   router.post('/files', async (request, response) => {
     const temporaryFile = await disk.openTemporaryFile();
     try {
       const upload = await receiveUpload(request, temporaryFile);
-      const storageKey = await storeUpload(context, disk, getCallerId(response), upload);
+      const storageKey = await runWithAccountLock(context, getCallerId(response), account =>
+        storeUpload(account, disk, upload),
+      );
       response.json({ storageKey, mime: upload.mime, sizeBytes: upload.sizeBytes });
     } finally {
       await temporaryFile.close();
@@ -37,6 +38,4 @@ export function createFilesRouter(context: AppContext, disk: DiskStorage): Route
       },
     });
   });
-
-  return router;
 }

@@ -1,6 +1,5 @@
 import { findAreaError, MAX_PLACE_QUERY_LENGTH, siteRequestSchema } from '@vencejo/core';
 import type { Ground, Place, Site } from '@vencejo/core';
-import { Router } from 'express';
 import type { RequestHandler } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
@@ -80,8 +79,9 @@ export function createPlacesFeature(context: AppContext): ServerFeature {
     );
   });
   return {
-    router: Router()
-      .get('/places', createSearchHandler(context, getIndex))
-      .post('/site', createSiteHandler(context, getLocator)),
+    addRoutes(router) {
+      router.get('/places', createSearchHandler(context, getIndex));
+      router.post('/site', createSiteHandler(context, getLocator));
+    },
   };
 }

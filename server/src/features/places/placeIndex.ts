@@ -11,7 +11,7 @@ export interface PlaceMatches {
 
 export type PlaceIndex = (query: string) => PlaceMatches;
 
-interface IndexedEntry extends GazetteerEntry {
+interface IndexedEntry extends Omit<GazetteerEntry, 'qualifiers'> {
   /** Each word is preceded by a space, so that `includes` can test for the start of a word. */
   nameWords: string;
   qualifierWords: string;
@@ -38,8 +38,11 @@ function buildBuckets(entries: GazetteerEntry[]): Map<string, IndexedEntry[]> {
   const buckets = new Map<string, IndexedEntry[]>();
   for (const entry of entries.toSorted((first, second) => second.population - first.population)) {
     const words = [...new Set(entry.keys.flatMap(key => key.split(' ')))];
+    // Not a spread, which gives the entries different hidden classes and slows every search.
     const indexedEntry = {
-      ...entry,
+      place: entry.place,
+      keys: entry.keys,
+      population: entry.population,
       nameWords: ` ${words.join(' ')}`,
       qualifierWords: ` ${toSearchKey(entry.qualifiers)}`,
     };
@@ -52,12 +55,17 @@ function buildBuckets(entries: GazetteerEntry[]): Map<string, IndexedEntry[]> {
   return buckets;
 }
 
-function matchesEveryWord({ nameWords, qualifierWords }: IndexedEntry, words: string[]): boolean {
-  const unmatchedWords = words.filter(word => !nameWords.includes(` ${word}`));
-  return (
-    unmatchedWords.length < words.length &&
-    unmatchedWords.every(word => qualifierWords.includes(` ${word}`))
-  );
+/** Each of `wordStarts` is a query word preceded by a space. */
+function matchesEveryWord(
+  { nameWords, qualifierWords }: IndexedEntry,
+  wordStarts: string[],
+): boolean {
+  let hasNameWord = false;
+  for (const wordStart of wordStarts) {
+    if (nameWords.includes(wordStart)) hasNameWord = true;
+    else if (!qualifierWords.includes(wordStart)) return false;
+  }
+  return hasNameWord;
 }
 
 function matchesWithOneEdit({ keys }: IndexedEntry, queryKey: string): boolean {
@@ -77,7 +85,8 @@ export function createPlaceIndex(entries: GazetteerEntry[]): PlaceIndex {
       [...prefixes]
         .flatMap(prefix => buckets.get(prefix)?.filter(predicate) ?? [])
         .sort((first, second) => second.population - first.population);
-    const wordMatches = findEntries(entry => matchesEveryWord(entry, words));
+    const wordStarts = words.map(word => ` ${word}`);
+    const wordMatches = findEntries(entry => matchesEveryWord(entry, wordStarts));
     const prefixMatches = wordMatches.filter(({ keys }) =>
       keys.some(key => key.startsWith(queryKey)),
     );

@@ -1,25 +1,36 @@
 import { reportClaimSchema } from '@vencejo/core';
-import { Router } from 'express';
+import type { Account } from '@vencejo/core';
+import type { Router } from 'express';
 import type { AppContext } from '../../context';
-import { getCaller } from '../../http/caller';
+import { commitTransaction } from '../../db/transaction';
+import { getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
-import { loadAccount } from '../account/loadAccount';
-import { lockAccount } from '../account/lockAccount';
+import { runWithAccountLock } from '../account/lockAccount';
+import type { LockedAccount } from '../account/lockAccount';
 import type { ServerFeature } from '../feature';
 import { claimMonthlyUsage } from './limits';
+import { loadUsage } from './usage';
+
+async function claimReport(account: LockedAccount, reportId: string): Promise<Account> {
+  const { transaction, user, now } = account;
+  await claimMonthlyUsage(account, 'reports', reportId);
+  const [usage] = await Promise.all([
+    loadUsage(transaction, user, now),
+    commitTransaction(transaction),
+  ]);
+  return { user, usage };
+}
 
 export function createPlansFeature(context: AppContext): ServerFeature {
-  const router = Router();
-
-  router.post('/reports', async (request, response) => {
-    const { id } = parseInput(reportClaimSchema, request.body);
-    const caller = getCaller(response);
-    await context.db.transaction(async transaction => {
-      const user = await lockAccount(transaction, caller.id);
-      await claimMonthlyUsage({ transaction, user, now: context.getNow() }, 'reports', id);
+  function addRoutes(router: Router): void {
+    router.post('/reports', async (request, response) => {
+      const { id } = parseInput(reportClaimSchema, request.body);
+      const body = await runWithAccountLock(context, getCallerId(response), account =>
+        claimReport(account, id),
+      );
+      response.json(body);
     });
-    response.json(await loadAccount(context, caller));
-  });
+  }
 
-  return { router };
+  return { addRoutes };
 }

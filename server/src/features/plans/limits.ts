@@ -1,18 +1,10 @@
 import { findLimitViolation, getUsageMonth, PLAN_LIMIT_CODE, PLAN_LIMITS } from '@vencejo/core';
-import type { LimitId, User } from '@vencejo/core';
-import { and, eq, sql } from 'drizzle-orm';
-import type { Transaction } from '../../db/client';
+import type { LimitId } from '@vencejo/core';
 import { usageClaims } from '../../db/schema/usage';
 import { createPlaceholders, defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
+import type { LockedAccount } from '../account/lockAccount';
 import { loadUsage } from './usage';
-
-/** A transaction that holds `lockAccount` for `user`. */
-export interface LockedAccount {
-  transaction: Transaction;
-  user: User;
-  now: Date;
-}
 
 const LIMIT_STATUSES: Record<LimitId, number> = {
   drones: 402,
@@ -23,30 +15,19 @@ const LIMIT_STATUSES: Record<LimitId, number> = {
   seats: 403,
 };
 
-const selectClaim = defineStatement('select_claim', db =>
-  db
-    .select()
-    .from(usageClaims)
-    .where(
-      and(
-        eq(usageClaims.userId, sql.placeholder('userId')),
-        eq(usageClaims.limitId, sql.placeholder('limitId')),
-        eq(usageClaims.subjectId, sql.placeholder('subjectId')),
-      ),
-    ),
-);
-
 const insertClaim = defineStatement('insert_claim', db =>
-  db.insert(usageClaims).values(createPlaceholders(['userId', 'limitId', 'subjectId', 'month'])),
+  db
+    .insert(usageClaims)
+    .values(createPlaceholders(['userId', 'limitId', 'subjectId', 'month']))
+    .onConflictDoNothing(),
 );
 
-/** Throws a `plan_limit` error unless the user's plan has room for `amount` more. */
-export async function enforceLimit(
+async function findLimitError(
   { transaction, user, now }: LockedAccount,
   limit: LimitId,
-  amount = 1,
-): Promise<void> {
-  if (PLAN_LIMITS[user.plan][limit] === null) return;
+  amount: number,
+): Promise<HttpError | null> {
+  if (PLAN_LIMITS[user.plan][limit] === null) return null;
   const usage = await loadUsage(transaction, user, now);
   const violation = findLimitViolation(user.plan, {
     limit,
@@ -54,20 +35,35 @@ export async function enforceLimit(
     amount,
     nowMs: now.getTime(),
   });
-  if (!violation) return;
+  if (!violation) return null;
   const message = `The ${user.plan} plan limits ${limit} to ${violation.max}; ${violation.used} used`;
-  throw new HttpError(LIMIT_STATUSES[limit], PLAN_LIMIT_CODE, message, violation);
+  return new HttpError(LIMIT_STATUSES[limit], PLAN_LIMIT_CODE, message, violation);
 }
 
-/** Counts `subjectId` against a monthly limit. A subject that was already counted is free. */
+/** Throws a `plan_limit` error unless the user's plan has room for `amount` more. */
+export async function enforceLimit(
+  account: LockedAccount,
+  limit: LimitId,
+  amount = 1,
+): Promise<void> {
+  const error = await findLimitError(account, limit, amount);
+  if (error) throw error;
+}
+
+/**
+ * Counts `subjectId` against a monthly limit. A subject that was already counted is free. A refused
+ * claim is undone by the rollback that its `plan_limit` error causes.
+ */
 export async function claimMonthlyUsage(
   account: LockedAccount,
   limitId: LimitId,
   subjectId: string,
 ): Promise<void> {
   const { transaction, user, now } = account;
-  const claim = { userId: user.id, limitId, subjectId };
-  if ((await selectClaim(transaction, claim)).length > 0) return;
-  await enforceLimit(account, limitId);
-  await insertClaim(transaction, { ...claim, month: getUsageMonth(now.getTime()).month });
+  const { month } = getUsageMonth(now.getTime());
+  const [errorBeforeClaim, { rowCount }] = await Promise.all([
+    findLimitError(account, limitId, 1),
+    insertClaim(transaction, { userId: user.id, limitId, subjectId, month }),
+  ]);
+  if (errorBeforeClaim && rowCount === 1) throw errorBeforeClaim;
 }

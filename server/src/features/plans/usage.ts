@@ -1,6 +1,6 @@
 import { getUsageMonth } from '@vencejo/core';
 import type { LimitId, Usage, User } from '@vencejo/core';
-import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { files } from '../../db/schema/files';
@@ -12,6 +12,7 @@ import { defineStatement } from '../../db/statement';
 
 const userId = sql.placeholder('userId');
 const teamId = sql.placeholder('teamId');
+const storageTeamId = sql.placeholder('storageTeamId');
 
 function countActiveDrones(db: Queryable): SQL<number> {
   const isActive = sql`${records.fields}->>'status' = 'active'`;
@@ -21,23 +22,14 @@ function countActiveDrones(db: Queryable): SQL<number> {
   );
 }
 
-function countClaims(db: Queryable, limit: LimitId): SQL<number> {
-  return db.$count(
-    usageClaims,
-    and(
-      eq(usageClaims.userId, userId),
-      eq(usageClaims.month, sql.placeholder('month')),
-      eq(usageClaims.limitId, limit),
-    ),
-  );
+function countClaims(limit: LimitId): SQL<number> {
+  return sql`count(*) filter (where ${eq(usageClaims.limitId, limit)})`.mapWith(Number);
 }
 
 function sumStoredBytes(db: Queryable): SQL<number> {
-  const ownerIds = db
-    .select({ id: users.id })
-    .from(users)
-    .where(or(eq(users.id, userId), eq(users.teamId, sql.placeholder('storageTeamId'))));
-  const isCounted = and(inArray(files.ownerId, ownerIds), isNull(files.releasedAt));
+  const memberIds = db.select({ id: users.id }).from(users).where(eq(users.teamId, storageTeamId));
+  const isOwnedByAccount = sql`${files.ownerId} = any(array${memberIds} || ${userId}::uuid)`;
+  const isCounted = and(isOwnedByAccount, isNull(files.releasedAt));
   return sql`(select coalesce(sum(${files.sizeBytes}), 0) from ${files} where ${isCounted})`.mapWith(
     Number,
   );
@@ -58,13 +50,14 @@ const selectUsage = defineStatement('select_usage', db =>
   db
     .select({
       drones: countActiveDrones(db),
-      flights: countClaims(db, 'flights'),
-      reports: countClaims(db, 'reports'),
-      questions: countClaims(db, 'questions'),
+      flights: countClaims('flights'),
+      reports: countClaims('reports'),
+      questions: countClaims('questions'),
       storage: sumStoredBytes(db),
       seats: countSeats(db),
     })
-    .from(sql`(select) as single_row`),
+    .from(usageClaims)
+    .where(and(eq(usageClaims.userId, userId), eq(usageClaims.month, sql.placeholder('month')))),
 );
 
 export async function loadUsage(db: Queryable, user: User, now: Date): Promise<Usage> {

@@ -12,12 +12,15 @@ import {
 import type { Change, ChangeResult, Entity, Fields, User } from '@vencejo/core';
 import type { RecordRow } from '../../db/schema/records';
 import { HttpError, parseInput } from '../../http/errors';
-import type { LockedAccount } from '../plans/limits';
+import type { LockedAccount } from '../account/lockAccount';
 import { canReadRecord, canWriteRecord } from './access';
 import type { RecordHandler } from './recordHandler';
-import { deleteRecord, findRecords, findReferringRecords, writeRecord } from './recordRepository';
+import { findScopeRecords } from './recordLookup';
+import type { RecordScope } from './recordLookup';
+import { deleteRecord, findReferringRecords, writeRecord } from './recordRepository';
 import { assertStorableJson } from './storableJson';
 
+export type ChangeScope = LockedAccount & RecordScope;
 type Outcome = Omit<ChangeResult, 'id'>;
 type Handlers = RecordHandler<Fields>[];
 
@@ -31,13 +34,15 @@ function canReferTo(user: User, entity: Entity, row: RecordRow): boolean {
 
 /** Refuses a new reference to a record that does not exist or that the user cannot read. */
 async function loadReferencedRows(
-  { transaction, user }: LockedAccount,
+  account: ChangeScope,
   entity: Entity,
   fields: Fields,
   previousIds: string[] = [],
 ): Promise<RecordRow[]> {
   const ids = getReferencedIds(entity, fields);
-  const rows = (await findRecords(transaction, ids)).filter(row => canReferTo(user, entity, row));
+  const rows = (await findScopeRecords(account, ids)).filter(row =>
+    canReferTo(account.user, entity, row),
+  );
   const missingId = ids.find(id => !previousIds.includes(id) && !rows.some(row => row.id === id));
   if (missingId)
     throw new HttpError(400, 'missing_reference', `Record ${missingId} does not exist`);
@@ -45,7 +50,7 @@ async function loadReferencedRows(
 }
 
 async function applyPut(
-  account: LockedAccount,
+  account: ChangeScope,
   handlers: Handlers,
   change: Change,
   row?: RecordRow,
@@ -98,7 +103,7 @@ async function assertDeletable(
 }
 
 async function applyDelete(
-  account: LockedAccount,
+  account: ChangeScope,
   handlers: Handlers,
   { entity, recordId: id }: Change,
   row?: RecordRow,
@@ -123,11 +128,11 @@ async function applyDelete(
 
 /** Throws an `HttpError` to refuse the change. */
 export async function applyChange(
-  account: LockedAccount,
+  account: ChangeScope,
   handlers: Handlers,
   change: Change,
 ): Promise<Outcome> {
-  const [row] = await findRecords(account.transaction, [change.recordId]);
+  const [row] = await findScopeRecords(account, [change.recordId]);
   if (row && (row.entity !== change.entity || !canWriteRecord(account.user, row))) {
     throw new HttpError(
       403,

@@ -1,19 +1,24 @@
 import type { Change, ChangeResult } from '@vencejo/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { appliedChanges } from '../../db/schema/records';
-import { defineStatement } from '../../db/statement';
-import type { LockedAccount } from '../plans/limits';
+import { defineStatement, matchIds } from '../../db/statement';
+import type { LockedAccount } from '../account/lockAccount';
 
 const selectResults = defineStatement('select_change_results', db =>
   db
     .select()
     .from(appliedChanges)
-    .where(
-      and(
-        eq(appliedChanges.userId, sql.placeholder('userId')),
-        sql`${appliedChanges.id} = any(${sql.placeholder('ids')})`,
-      ),
-    ),
+    .where(and(eq(appliedChanges.userId, sql.placeholder('userId')), matchIds(appliedChanges.id))),
+);
+
+const insertResults = defineStatement('insert_change_results', db =>
+  db
+    .insert(appliedChanges)
+    .select(
+      sql`select ${sql.placeholder('userId')}::uuid, (result->>'id')::uuid, result
+        from jsonb_array_elements(${sql.placeholder('resultsJson')}) as result`,
+    )
+    .onConflictDoNothing(),
 );
 
 /** The results, by change id, of those `changes` that have already taken effect. */
@@ -31,8 +36,8 @@ export async function saveChangeResults(
   { transaction, user }: LockedAccount,
   results: ChangeResult[],
 ): Promise<void> {
-  const rows = results
-    .filter(({ outcome, code }) => outcome !== 'refused' && code !== 'record_deleted')
-    .map(result => ({ userId: user.id, id: result.id, result }));
-  if (rows.length > 0) await transaction.insert(appliedChanges).values(rows).onConflictDoNothing();
+  const finalResults = results.filter(
+    ({ outcome, code }) => outcome !== 'refused' && code !== 'record_deleted',
+  );
+  await insertResults(transaction, { userId: user.id, resultsJson: JSON.stringify(finalResults) });
 }

@@ -1,5 +1,5 @@
 import type { PullRequest, PullResponse, ResetReason, User } from '@vencejo/core';
-import type { AppContext } from '../../context';
+import type { Connection } from '../../db/client';
 import { loadUsage } from '../plans/usage';
 import { decodeCursor, encodeCursor, getMembershipKey } from './cursor';
 import type { Cursor } from './cursor';
@@ -28,16 +28,13 @@ async function findResetReason(
 
 /** Needs no lock: a write that commits later has a version beyond every position returned. */
 export async function pullRecords(
-  context: AppContext,
+  db: Connection,
   user: User,
   request: PullRequest,
+  now: Date,
 ): Promise<PullResponse> {
-  const { db } = context;
   const cursor = request.since ? decodeCursor(request.since) : null;
-  const [heads, usage] = await Promise.all([
-    loadStreamHeads(db, user),
-    loadUsage(db, user, context.getNow()),
-  ]);
+  const [heads, usage] = await Promise.all([loadStreamHeads(db, user), loadUsage(db, user, now)]);
   const scope = { db, user, heads };
   const reset = await findResetReason(scope, cursor, request.checkpoint);
   const { rows, positions, isFull } = await readPage(

@@ -1,18 +1,21 @@
 import type { Change, ChangeResult, PushRequest, PushResponse } from '@vencejo/core';
 import type { AppContext } from '../../context';
+import { commitTransaction, runInSavepoint } from '../../db/transaction';
 import { HttpError } from '../../http/errors';
-import { lockAccount } from '../account/lockAccount';
-import type { LockedAccount } from '../plans/limits';
+import { runWithAccountLock } from '../account/lockAccount';
+import type { LockedAccount } from '../account/lockAccount';
 import { loadUsage } from '../plans/usage';
 import { canReadRecord } from './access';
 import { applyChange } from './applyChange';
+import type { ChangeScope } from './applyChange';
 import { loadChangeResults, saveChangeResults } from './changeResults';
 import type { RecordHandlers } from './recordHandler';
-import { findRecords, toSyncRecord } from './recordRepository';
+import { findRecords, prefetchRows } from './recordLookup';
+import { toSyncRecord } from './recordRepository';
 import { findMissingRevisions, loadCheckpoint } from './revisions';
 
 interface PushScope {
-  account: LockedAccount;
+  account: ChangeScope;
   areaHandlers: RecordHandlers[];
   logger: AppContext['logger'];
 }
@@ -29,8 +32,8 @@ async function attemptChange(
   const { id, entity } = change;
   const handlers = areaHandlers.flatMap(area => area[entity] ?? []);
   try {
-    const outcome = await account.transaction.transaction(transaction =>
-      applyChange({ ...account, transaction }, handlers, change),
+    const outcome = await runInSavepoint(account.transaction, () =>
+      applyChange(account, handlers, change),
     );
     return { id, ...outcome };
   } catch (error) {
@@ -40,8 +43,11 @@ async function attemptChange(
   }
 }
 
-async function applyChanges(scope: PushScope, changes: Change[]): Promise<ChangeResult[]> {
-  const knownResults = await loadChangeResults(scope.account, changes);
+async function applyChanges(
+  scope: PushScope,
+  changes: Change[],
+  knownResults: Map<string, ChangeResult>,
+): Promise<ChangeResult[]> {
   const refusedRecordIds = new Set<string>();
   const results: ChangeResult[] = [];
 
@@ -58,29 +64,44 @@ async function applyChanges(scope: PushScope, changes: Change[]): Promise<Change
   return results;
 }
 
+/** Saves the results, reads the new state and commits, in one round trip. */
+async function commitPush(
+  account: LockedAccount,
+  changes: Change[],
+  results: ChangeResult[],
+): Promise<PushResponse> {
+  const { transaction, user, now } = account;
+  const recordIds = changes.map(change => change.recordId);
+  const [, rows, checkpoint, usage] = await Promise.all([
+    saveChangeResults(account, results),
+    findRecords(transaction, recordIds),
+    loadCheckpoint(transaction, user),
+    loadUsage(transaction, user, now),
+    commitTransaction(transaction),
+  ]);
+  return {
+    results,
+    records: rows.filter(row => canReadRecord(user, row)).map(row => toSyncRecord(user, row)),
+    checkpoint,
+    account: { user, usage },
+  };
+}
+
 export function pushChanges(
   context: AppContext,
   areaHandlers: RecordHandlers[],
   userId: string,
   { changes, checkpoint }: PushRequest,
 ): Promise<PushResponse> {
-  return context.db.transaction(async transaction => {
-    const user = await lockAccount(transaction, userId);
-    if (checkpoint && (await findMissingRevisions(transaction, [checkpoint])).length > 0) {
+  return runWithAccountLock(context, userId, async account => {
+    const [missingRevisions, knownResults, prefetchedRows] = await Promise.all([
+      findMissingRevisions(account.transaction, checkpoint ? [checkpoint] : []),
+      loadChangeResults(account, changes),
+      prefetchRows(account.transaction, changes),
+    ]);
+    if (missingRevisions.length > 0)
       throw new HttpError(409, 'pull_required', 'The checkpoint is unknown; pull before pushing');
-    }
-    const now = context.getNow();
-    const account = { transaction, user, now };
-    const results = await applyChanges({ account, areaHandlers, logger: context.logger }, changes);
-    const rows = await findRecords(
-      transaction,
-      changes.map(change => change.recordId),
-    );
-    return {
-      results,
-      records: rows.filter(row => canReadRecord(user, row)).map(row => toSyncRecord(user, row)),
-      checkpoint: await loadCheckpoint(transaction, user),
-      account: { user, usage: await loadUsage(transaction, user, now) },
-    };
+    const scope = { account: { ...account, prefetchedRows }, areaHandlers, logger: context.logger };
+    return commitPush(account, changes, await applyChanges(scope, changes, knownResults));
   });
 }

@@ -1,6 +1,6 @@
 import type { Entity, EntityFields } from '@vencejo/core';
 import type { RecordRow } from '../../db/schema/records';
-import type { LockedAccount } from '../plans/limits';
+import type { LockedAccount } from '../account/lockAccount';
 
 export interface RecordPut<Fields> extends LockedAccount {
   id: string;

@@ -3,16 +3,17 @@ import type { Entity, Fields, SyncRecord, User } from '@vencejo/core';
 import { and, arrayContains, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { randomUUID } from 'node:crypto';
-import type { Queryable, Transaction } from '../../db/client';
+import type { Queryable } from '../../db/client';
 import { records, revisions } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
 import { createPlaceholders, defineStatement } from '../../db/statement';
 import { canReadRecord, computeSharing, inheritsSharing } from './access';
 import type { Sharing } from './access';
+import { findScopeRecords } from './recordLookup';
+import type { RecordScope } from './recordLookup';
 
 /** The transaction must hold `lockAccount` for the record's owner or a member of their team. */
-interface WriteScope {
-  transaction: Transaction;
+interface WriteScope extends RecordScope {
   now: Date;
 }
 
@@ -22,18 +23,6 @@ interface RecordWrite extends Partial<Sharing> {
   ownerId: string;
   fields: Fields;
   deleted?: boolean;
-}
-
-const selectRecords = defineStatement('select_records', db =>
-  db
-    .select()
-    .from(records)
-    .where(sql`${records.id} = any(${sql.placeholder('ids')})`),
-);
-
-/** Includes deleted records. */
-export async function findRecords(db: Queryable, ids: string[]): Promise<RecordRow[]> {
-  return ids.length === 0 ? [] : selectRecords(db, { ids });
 }
 
 export function findReferringRecords(
@@ -88,7 +77,7 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
   } = write;
   const referencedIds = getReferencedIds(entity, fields);
   const referencedRows = inheritsSharing(entity)
-    ? await findRecords(transaction, referencedIds)
+    ? await findScopeRecords(scope, referencedIds)
     : [];
   const sharing = computeSharing(write, referencedRows) ?? {
     teamId,
@@ -96,6 +85,7 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
     assigneeId: null,
   };
   const fieldsLength = JSON.stringify(fields).length;
+  scope.prefetchedRows?.delete(id);
   await upsertRecord(transaction, {
     id,
     entity,
@@ -130,9 +120,10 @@ export function deleteRecord(scope: WriteScope, row: RecordRow): Promise<void> {
 
 /** Ends the sharing of all of an owner's records in one statement, as there can be thousands. */
 export async function unshareRecords(
-  { transaction, now }: WriteScope,
+  { transaction, now, prefetchedRows }: WriteScope,
   ownerId: string,
 ): Promise<void> {
+  prefetchedRows?.clear();
   await transaction.execute(sql`
     with shared as materialized (
       select id, gen_random_uuid() as revision,

@@ -3,7 +3,7 @@ import { desc, eq, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { revisions } from '../../db/schema/records';
 import { users } from '../../db/schema/users';
-import { defineStatement } from '../../db/statement';
+import { defineStatement, matchIds } from '../../db/statement';
 
 /** A point in one owner's sequence of writes. */
 export interface StreamPosition {
@@ -30,10 +30,7 @@ const selectStreamHeads = defineStatement('select_stream_heads', db => {
 });
 
 const selectRevisionIds = defineStatement('select_revision_ids', db =>
-  db
-    .select({ id: revisions.id })
-    .from(revisions)
-    .where(sql`${revisions.id} = any(${sql.placeholder('ids')})`),
+  db.select({ id: revisions.id }).from(revisions).where(matchIds(revisions.id)),
 );
 
 /** The latest write of the user and of each team mate. Every account has written its profile. */

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { invites } from '../../db/schema/invites';
-import type { LockedAccount } from '../plans/limits';
+import type { LockedAccount } from '../account/lockAccount';
 import { deleteTeam } from './members';
 import { replacePilotIds, separateRecords } from './separateRecords';
 import { matchField } from './teamFlights';

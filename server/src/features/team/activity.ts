@@ -1,14 +1,36 @@
 import { getMemberName, isTeamManager } from '@vencejo/core';
 import type { ActivityPage, ActivityQuery, User } from '@vencejo/core';
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { activityEvents, approvals } from '../../db/schema/team';
-import { assertPermitted, loadTeam } from './teamScope';
+import { defineStatement } from '../../db/statement';
+import { assertPermitted, requireTeamId } from './teamScope';
 import type { TeamScope } from './teamScope';
 
 export const ACTIVITY_PAGE_SIZE = 30;
 
 type NewEvent = Omit<typeof activityEvents.$inferInsert, 'teamId' | 'actorId' | 'actorName' | 'at'>;
+
+const selectEvents = defineStatement('select_activity_events', db => {
+  const { id, sequence, actorId, actorName, verb, targetId, targetName, at } = activityEvents;
+  return db
+    .select({
+      sequence,
+      comment: approvals.comment,
+      event: { id, actorId, actorName, verb, targetId, targetName, at },
+    })
+    .from(activityEvents)
+    .leftJoin(approvals, eq(approvals.id, activityEvents.approvalId))
+    .where(
+      and(
+        eq(activityEvents.teamId, sql.placeholder('teamId')),
+        eq(actorId, sql`coalesce(${sql.placeholder('actorId')}, ${actorId})`),
+        lt(sequence, sql.placeholder('cursor')),
+      ),
+    )
+    .orderBy(desc(sequence))
+    .limit(ACTIVITY_PAGE_SIZE + 1);
+});
 
 export async function recordActivity(
   { transaction, team, user, now }: TeamScope,
@@ -28,26 +50,13 @@ export async function loadActivityPage(
   user: User,
   query: ActivityQuery,
 ): Promise<ActivityPage> {
-  const team = await loadTeam(db, user.teamId);
+  const teamId = requireTeamId(user);
   assertPermitted(isTeamManager(user));
-  const { id, sequence, actorId, actorName, verb, targetId, targetName, at } = activityEvents;
-  const rows = await db
-    .select({
-      sequence,
-      comment: approvals.comment,
-      event: { id, actorId, actorName, verb, targetId, targetName, at },
-    })
-    .from(activityEvents)
-    .leftJoin(approvals, eq(approvals.id, activityEvents.approvalId))
-    .where(
-      and(
-        eq(activityEvents.teamId, team.id),
-        query.actorId ? eq(actorId, query.actorId) : undefined,
-        query.cursor ? lt(sequence, query.cursor) : undefined,
-      ),
-    )
-    .orderBy(desc(sequence))
-    .limit(ACTIVITY_PAGE_SIZE + 1);
+  const rows = await selectEvents(db, {
+    teamId,
+    actorId: query.actorId ?? null,
+    cursor: query.cursor ?? Number.MAX_SAFE_INTEGER,
+  });
   const page = rows.slice(0, ACTIVITY_PAGE_SIZE);
   const lastRow = page.at(-1);
   return {

@@ -4,11 +4,11 @@ import type { ServerFeature } from '../feature';
 import { deleteTeamData } from './accountDeletion';
 import { approvalHandler } from './approvalHandler';
 import { parentWriteHandler } from './parentWriteHandler';
-import { createTeamRouter } from './routes';
+import { addTeamRoutes } from './routes';
 
 export function createTeamFeature(context: AppContext): ServerFeature {
   return {
-    router: createTeamRouter(context),
+    addRoutes: router => addTeamRoutes(router, context),
     recordHandlers: {
       flight: approvalHandler,
       checklistRun: parentWriteHandler,

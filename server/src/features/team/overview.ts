@@ -3,20 +3,24 @@ import type { Team, User } from '@vencejo/core';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { teams } from '../../db/schema/users';
+import { runOnConnection } from '../../db/transaction';
 import { recordActivity } from './activity';
 import { listMembers } from './members';
 import { listSentInvites } from './sentInvites';
 import { listTasks } from './tasks';
-import { assertPermitted, enforceTeamPlan, loadTeam } from './teamScope';
+import { assertPermitted, enforceTeamPlan, loadTeam, requireTeamId } from './teamScope';
 import type { TeamScope } from './teamScope';
 
 export async function loadTeamOverview({ db, getNow }: AppContext, user: User): Promise<Team> {
-  const team = await loadTeam(db, user.teamId);
-  const [members, invites, tasks] = await Promise.all([
-    listMembers(db, team.id),
-    isTeamManager(user) ? listSentInvites(db, team.id, getNow()) : [],
-    listTasks(db, team.id, user),
-  ]);
+  const teamId = requireTeamId(user);
+  const [team, members, invites, tasks] = await runOnConnection(db, connection =>
+    Promise.all([
+      loadTeam(connection, teamId),
+      listMembers(connection, teamId),
+      isTeamManager(user) ? listSentInvites(connection, teamId, getNow()) : [],
+      listTasks(connection, teamId, user),
+    ]),
+  );
   return { ...team, members, invites, tasks };
 }
 

@@ -3,7 +3,7 @@ import type { Language, PlanId } from '@vencejo/core';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { teams, users } from '../../db/schema/users';
-import type { LockedAccount } from '../plans/limits';
+import type { LockedAccount } from '../account/lockAccount';
 import { releasePendingFlights } from './teamFlights';
 import { loadTeam } from './teamScope';
 

@@ -1,19 +1,37 @@
 import type { ReceivedInvite, User } from '@vencejo/core';
-import { and, eq, gt, or } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
+import type { Placeholder, SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Queryable, Transaction } from '../../db/client';
 import { invites } from '../../db/schema/invites';
 import { teams, users } from '../../db/schema/users';
+import { defineStatement } from '../../db/statement';
+import { runTransaction } from '../../db/transaction';
 import { HttpError } from '../../http/errors';
 import { lockAccount } from '../account/lockAccount';
 import { deleteTeam, listMembers, recordMemberActivity } from './members';
 import { enforceTeamPlan, loadTeam } from './teamScope';
 import type { TeamScope } from './teamScope';
 
-function matchOpenInvites(email: string, now: Date): SQL | undefined {
+function matchOpenInvites(email: string | Placeholder, now: Date | Placeholder): SQL | undefined {
   return and(eq(invites.email, email), eq(invites.status, 'pending'), gt(invites.expiresAt, now));
 }
+
+const selectOpenInvites = defineStatement('select_open_invites', db =>
+  db
+    .select({
+      id: invites.id,
+      teamName: teams.name,
+      ownerEmail: users.email,
+      ownerPlan: users.plan,
+      expiresAt: invites.expiresAt,
+    })
+    .from(invites)
+    .innerJoin(teams, eq(teams.id, invites.teamId))
+    .innerJoin(users, eq(users.id, teams.ownerId))
+    .where(matchOpenInvites(sql.placeholder('email'), sql.placeholder('now')))
+    .orderBy(invites.expiresAt),
+);
 
 /** A user can join a team if they have none, or own one with no other member. */
 async function findMembershipBlocker(
@@ -29,20 +47,10 @@ export async function listReceivedInvites(
   { db, getNow }: AppContext,
   user: User,
 ): Promise<ReceivedInvite[]> {
-  const rows = await db
-    .select({
-      id: invites.id,
-      teamName: teams.name,
-      ownerEmail: users.email,
-      ownerPlan: users.plan,
-      expiresAt: invites.expiresAt,
-    })
-    .from(invites)
-    .innerJoin(teams, eq(teams.id, invites.teamId))
-    .innerJoin(users, eq(users.id, teams.ownerId))
-    .where(matchOpenInvites(user.email, getNow()))
-    .orderBy(invites.expiresAt);
-  const blocker = await findMembershipBlocker(db, user);
+  const [rows, blocker] = await Promise.all([
+    selectOpenInvites(db, { email: user.email, now: getNow() }),
+    findMembershipBlocker(db, user),
+  ]);
   return rows.map(({ ownerPlan, expiresAt, ...invite }) => ({
     ...invite,
     expiresAt: expiresAt.toISOString(),
@@ -88,7 +96,7 @@ export function answerInvite(
   inviteId: string,
   status: 'accepted' | 'declined',
 ): Promise<void> {
-  return context.db.transaction(async transaction => {
+  return runTransaction(context.db, async transaction => {
     await lockInvitingAndOwnedTeams(transaction, userId, inviteId);
     const user = await lockAccount(transaction, userId);
     const now = context.getNow();

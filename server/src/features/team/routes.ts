@@ -9,8 +9,7 @@ import {
   teamRenameSchema,
 } from '@vencejo/core';
 import type { User } from '@vencejo/core';
-import { Router } from 'express';
-import type { Request, RequestHandler } from 'express';
+import type { Request, RequestHandler, Router } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { getCaller, getCallerId } from '../../http/caller';
@@ -61,9 +60,7 @@ function createAnswerHandler(context: AppContext, status: 'accepted' | 'declined
   };
 }
 
-export function createTeamRouter(context: AppContext): Router {
-  const router = Router();
-
+export function addTeamRoutes(router: Router, context: AppContext): void {
   function addQuery(
     path: string,
     loadBody: (user: User, request: Request) => Promise<object>,
@@ -119,6 +116,4 @@ export function createTeamRouter(context: AppContext): Router {
   addQuery('/invites', async user => ({ invites: await listReceivedInvites(context, user) }));
   router.post('/invites/:id/accept', createAnswerHandler(context, 'accepted'));
   router.post('/invites/:id/decline', createAnswerHandler(context, 'declined'));
-
-  return router;
 }

@@ -1,9 +1,9 @@
 import { isTeamManager } from '@vencejo/core';
 import type { TaskRequest, TaskStatus, TeamTask, User } from '@vencejo/core';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
-import type { SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { tasks } from '../../db/schema/team';
+import { defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import { recordActivity } from './activity';
 import { loadMember } from './members';
@@ -13,34 +13,50 @@ import type { TeamScope } from './teamScope';
 
 const MAX_LISTED_DONE_TASKS = 20;
 
-function matchReadableTasks(teamId: string, user: User): SQL | undefined {
-  const isAssignee = isTeamManager(user) ? undefined : eq(tasks.assigneeId, user.id);
-  return and(eq(tasks.teamId, teamId), isAssignee);
+const { updatedAt, ...taskColumns } = getTableColumns(tasks);
+
+/** A manager reads all of the team's tasks, and a pilot their own. */
+const isReadable = and(
+  eq(tasks.teamId, sql.placeholder('teamId')),
+  or(sql`${sql.placeholder('isManager')}`, eq(tasks.assigneeId, sql.placeholder('userId'))),
+);
+
+const selectOpenTasks = defineStatement('select_open_tasks', db =>
+  db
+    .select(taskColumns)
+    .from(tasks)
+    .where(and(isReadable, eq(tasks.status, 'open')))
+    .orderBy(tasks.dueDate, updatedAt),
+);
+
+const selectDoneTasks = defineStatement('select_done_tasks', db =>
+  db
+    .select(taskColumns)
+    .from(tasks)
+    .where(and(isReadable, eq(tasks.status, 'done')))
+    .orderBy(desc(updatedAt))
+    .limit(MAX_LISTED_DONE_TASKS),
+);
+
+const selectTask = defineStatement('select_task', db =>
+  db
+    .select(taskColumns)
+    .from(tasks)
+    .where(and(isReadable, eq(tasks.id, sql.placeholder('taskId')))),
+);
+
+function describeReader(teamId: string, user: User): Record<string, unknown> {
+  return { teamId, userId: user.id, isManager: isTeamManager(user) };
 }
 
 /** Every open task by due date, then the most recently completed ones. */
 export async function listTasks(db: Queryable, teamId: string, user: User): Promise<TeamTask[]> {
-  const { updatedAt, ...columns } = getTableColumns(tasks);
-  const isReadable = matchReadableTasks(teamId, user);
-  const openTasks = await db
-    .select(columns)
-    .from(tasks)
-    .where(and(isReadable, eq(tasks.status, 'open')))
-    .orderBy(tasks.dueDate, updatedAt);
-  const doneTasks = await db
-    .select(columns)
-    .from(tasks)
-    .where(and(isReadable, eq(tasks.status, 'done')))
-    .orderBy(desc(updatedAt))
-    .limit(MAX_LISTED_DONE_TASKS);
-  return [...openTasks, ...doneTasks];
+  const reader = describeReader(teamId, user);
+  return (await Promise.all([selectOpenTasks(db, reader), selectDoneTasks(db, reader)])).flat();
 }
 
 async function loadTask({ transaction, team, user }: TeamScope, taskId: string): Promise<TeamTask> {
-  const [task] = await transaction
-    .select()
-    .from(tasks)
-    .where(and(eq(tasks.id, taskId), matchReadableTasks(team.id, user)));
+  const [task] = await selectTask(transaction, { ...describeReader(team.id, user), taskId });
   if (!task) throw new HttpError(404, 'task_not_found', `The caller has no task ${taskId}`);
   return task;
 }

@@ -1,3 +1,4 @@
+import type { User } from '@vencejo/core';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Queryable } from '../../db/client';
@@ -5,9 +6,9 @@ import { teams, users } from '../../db/schema/users';
 import { defineStatement } from '../../db/statement';
 import { HttpError } from '../../http/errors';
 import { loadUser } from '../account/loadUser';
-import { lockAccount } from '../account/lockAccount';
+import { runWithAccountLock } from '../account/lockAccount';
+import type { LockedAccount } from '../account/lockAccount';
 import { enforceLimit } from '../plans/limits';
-import type { LockedAccount } from '../plans/limits';
 
 type TeamRow = typeof teams.$inferSelect & { isActive: boolean };
 
@@ -24,10 +25,17 @@ const selectTeam = defineStatement('select_team', db =>
     .where(eq(teams.id, sql.placeholder('teamId'))),
 );
 
+function throwNotInTeam(): never {
+  throw new HttpError(403, 'not_in_team', 'The caller is not a member of a team');
+}
+
+export function requireTeamId(user: User): string {
+  return user.teamId ?? throwNotInTeam();
+}
+
 export async function loadTeam(db: Queryable, teamId: string | null): Promise<TeamRow> {
   const [team] = await selectTeam(db, { teamId });
-  if (!team) throw new HttpError(403, 'not_in_team', 'The caller is not a member of a team');
-  return team;
+  return team ?? throwNotInTeam();
 }
 
 /** Runs `action` in a transaction that holds the locks of the user and their team. */
@@ -36,10 +44,9 @@ export function runInTeam<Result>(
   userId: string,
   action: (scope: TeamScope) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction(async transaction => {
-    const user = await lockAccount(transaction, userId);
-    const team = await loadTeam(transaction, user.teamId);
-    return action({ transaction, user, team, now: context.getNow() });
+  return runWithAccountLock(context, userId, async account => {
+    const team = await loadTeam(account.transaction, account.user.teamId);
+    return action({ ...account, team });
   });
 }
 

@@ -1,15 +1,28 @@
 import { FORECAST_DAY_COUNT, MS_PER_DAY } from '@vencejo/core';
-import { and, eq, gte, lt } from 'drizzle-orm';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { AppContext } from '../../context';
 import type { Database } from '../../db/client';
 import { weatherCopies } from '../../db/schema/weather';
+import { defineStatement } from '../../db/statement';
 
 export interface ProviderCopy<Value> {
   value: Value;
   fetchedAt: Date;
   expiresAt: Date;
 }
+
+const selectCopy = defineStatement('select_weather_copy', db =>
+  db
+    .select()
+    .from(weatherCopies)
+    .where(
+      and(
+        eq(weatherCopies.key, sql.placeholder('key')),
+        gte(weatherCopies.fetchedAt, sql.placeholder('cutoff')),
+      ),
+    ),
+);
 
 /** A copy fetched before this time describes only the past. */
 export function getObsolescenceCutoff(now: Date): Date {
@@ -22,15 +35,7 @@ export async function findCopy<Value>(
   key: string,
   valueSchema: z.ZodType<Value>,
 ): Promise<ProviderCopy<Value> | null> {
-  const [row] = await db
-    .select()
-    .from(weatherCopies)
-    .where(
-      and(
-        eq(weatherCopies.key, key),
-        gte(weatherCopies.fetchedAt, getObsolescenceCutoff(getNow())),
-      ),
-    );
+  const [row] = await selectCopy(db, { key, cutoff: getObsolescenceCutoff(getNow()) });
   const value = valueSchema.safeParse(row?.value);
   return row && value.success ? { ...row, value: value.data } : null;
 }

@@ -1,5 +1,5 @@
 import { MS_PER_HOUR } from '@vencejo/core';
-import { Router } from 'express';
+import type { Router } from 'express';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { getCallerId } from '../../http/caller';
@@ -22,12 +22,15 @@ export function createWeatherFeature(
   context: AppContext,
   loadWeather: WeatherLoader,
 ): ServerFeature {
-  const router = Router().get('/weather', async (request, response) => {
-    const { lat, lon } = parseInput(weatherQuerySchema, request.query);
-    response.json(await loadWeather([lon, lat], getCallerId(response)));
-  });
+  function addRoutes(router: Router): void {
+    router.get('/weather', async (request, response) => {
+      const { lat, lon } = parseInput(weatherQuerySchema, request.query);
+      response.json(await loadWeather([lon, lat], getCallerId(response)));
+    });
+  }
+
   return {
-    router,
+    addRoutes,
     jobs: [
       {
         name: 'weather-cleanup',

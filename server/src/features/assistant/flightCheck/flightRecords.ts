@@ -5,7 +5,7 @@ import type { Database } from '../../../db/client';
 import type { RecordRow } from '../../../db/schema/records';
 import { HttpError } from '../../../http/errors';
 import { canReadRecord, canWriteRecord } from '../../sync/access';
-import { findRecords } from '../../sync/recordRepository';
+import { findRecords } from '../../sync/recordLookup';
 
 /** A flight and its drone, as `user` may read them. */
 export interface FlightRecords {
