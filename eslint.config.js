@@ -12,6 +12,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
+  '@react-native-community/datetimepicker',
   '@react-native-community/geolocation',
   '@react-native-community/netinfo',
   '@react-native-documents/picker',

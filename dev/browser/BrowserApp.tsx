@@ -10,6 +10,7 @@ import { pdfMaker, PdfViewer } from './device/pdf';
 import { pickers } from './device/pickers';
 import { reminders } from './device/reminders';
 import { sharing } from './device/sharing';
+import { TimePicker } from './device/TimePicker';
 import { getDeviceState, subscribeToDeviceState, updateDeviceState } from './deviceState';
 
 const storage = createAsyncStorage('vencejo');
@@ -24,6 +25,7 @@ const device: Device = {
   links,
   MapFrame,
   PdfViewer,
+  TimePicker,
   secureStore: {
     getToken: async () => getDeviceState().token,
     setToken: async token => updateDeviceState({ token }),

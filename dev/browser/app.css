@@ -38,3 +38,25 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+.time-wheels {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 12px;
+  font: 36px Inter-SemiBold;
+  select {
+    width: 104px;
+    height: 80px;
+    border: 0;
+    border-radius: 12px;
+    appearance: none;
+    background: #f0f4ff;
+    color: #1344ff;
+    font: inherit;
+    text-align: center;
+  }
+  option {
+    font-size: 18px;
+  }
+}

@@ -63,13 +63,7 @@ test('acceptance 6: a Free user with 50 KB used uploads a 3 MB PDF licence', asy
   await openCredentials(app);
   await app.getButton(app.t('credentials.add')).click();
   await app.getField(app.t('credentials.number')).fill('ESP-RP-000000123456');
-  await app.getButton(/^Issue date/).click();
-  await app.page
-    .getByTestId(/^react-native-paper-dates-day-.*-1$/)
-    .filter({ visible: true })
-    .first()
-    .click();
-  await app.getButton(app.t('common.done')).click();
+  await app.pickDate(app.t('credentials.issuedOn'), '2024-02-29');
   await attachFile(app, {
     name: 'licence.pdf',
     mimeType: 'application/pdf',

@@ -44,11 +44,8 @@ test('a conflict clears with height and time, and the verdict is stale after an 
   await expect(planner.banner).toContainText(aerodromeRing.notamName);
 
   const notamEnd = moment.tz(getSampleNotamEndMs(Date.now()), MADRID_TIME_ZONE);
-  const dayId = [notamEnd.year(), notamEnd.month(), notamEnd.date()].join('-');
   await planner.getValueButton(app.t('planner.time.title')).click();
-  await planner.getValueButton(app.t('planner.time.date')).click();
-  await page.getByTestId(`react-native-paper-dates-day-${dayId}`).click();
-  await page.getByTestId('react-native-paper-dates-save').click();
+  await app.pickDate(app.t('planner.time.date'), notamEnd.format('YYYY-MM-DD'));
   await planner.confirmDialog();
   await expect(planner.banner).toContainText(clearVerdict);
   await expect(planner.banner).not.toContainText(app.t('common.stale'));

@@ -63,7 +63,7 @@ const LARGE_PHONE = { width: 412, height: 915 };
 
 /** Each slow check runs where it is most likely to fail; axe runs once per language. */
 const VARIANTS = [
-  { language: 'en', viewport: SMALL_PHONE, extraChecks: ['keyboard'] },
+  { language: 'en', viewport: SMALL_PHONE, extraChecks: ['keyboard', 'largeText'] },
   { language: 'es', viewport: SMALL_PHONE, extraChecks: ['largeText'] },
   { language: 'en', viewport: LARGE_PHONE, extraChecks: ['axe'] },
   { language: 'es', viewport: LARGE_PHONE, extraChecks: ['axe'] },

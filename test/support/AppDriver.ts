@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import type { Language, PlanId } from '@vencejo/core';
+import moment from 'moment';
 import type { DeviceState } from '../../dev/browser/deviceState';
 import { getAppUrl } from '../../dev/protocol';
 import { createSignInLink } from '../../dev/server/controlApp';
@@ -79,6 +80,25 @@ export class AppDriver {
       .getByText(text)
       .and(this.page.locator(':not([aria-hidden="true"] *)'))
       .filter({ visible: true });
+  }
+
+  /** Opens the date field named `label` and chooses `date`, which is `YYYY-MM-DD`. */
+  async pickDate(label: string, date: string) {
+    const day = moment(date).locale(this.language);
+    const sheet = this.page.getByRole('dialog', { name: label, exact: true });
+    const getCell = (pattern: string) =>
+      sheet.getByRole('radio', { name: day.format(pattern), exact: true });
+    await this.page
+      .getByRole('button', { name: `${label}:` })
+      .last()
+      .click();
+    await sheet.getByRole('button', { name: /\d{4}/ }).click();
+    const shownYear = await sheet.getByRole('button', { expanded: true }).textContent();
+    const yearCount = day.year() - Number(shownYear);
+    const stepLabel = this.t(`common.calendar.year.${yearCount < 0 ? 'previous' : 'next'}`);
+    for (let step = 0; step < Math.abs(yearCount); step++) await this.getButton(stepLabel).click();
+    await getCell(this.t('common.calendar.month.pattern')).click();
+    await getCell(this.t('common.calendar.dayPattern')).click();
   }
 
   /** Needed only before raw mouse input: a locator's click waits by itself. */

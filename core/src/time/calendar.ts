@@ -30,3 +30,22 @@ export function addDays(date: string, dayCount: number): string {
 export function countDaysBetween(fromDate: string, toDate: string): number {
   return moment.utc(toDate).diff(moment.utc(fromDate), 'days');
 }
+
+export function getMonthStart(date: string): string {
+  return moment.utc(date).startOf('month').format(ISO_DATE_FORMAT);
+}
+
+export function addMonths(date: string, monthCount: number): string {
+  return moment.utc(date).add(monthCount, 'months').format(ISO_DATE_FORMAT);
+}
+
+/** Six weeks, each from Monday, that hold the month of `date`. Days of other months are null. */
+export function listMonthWeeks(date: string): (string | null)[][] {
+  const firstMonday = moment.utc(date).startOf('month').startOf('isoWeek');
+  return Array.from({ length: 6 }, (_week, weekIndex) =>
+    Array.from({ length: 7 }, (_day, dayIndex) => {
+      const day = firstMonday.clone().add(weekIndex * 7 + dayIndex, 'days');
+      return day.isSame(moment.utc(date), 'month') ? day.format(ISO_DATE_FORMAT) : null;
+    }),
+  );
+}

@@ -145,6 +145,14 @@ export interface PdfViewerProps {
   onError(): void;
 }
 
+/** The picker is open while it is mounted. Times are `HH:mm`. */
+export interface TimePickerProps {
+  title: string;
+  initialTime: string;
+  onConfirm(time: string): void;
+  onCancel(): void;
+}
+
 export type PurchaseResult =
   { status: 'purchased'; receipt: StoreReceipt } | { status: 'cancelled' | 'pending' | 'failed' };
 
@@ -174,6 +182,7 @@ export interface Device {
   getLanguage(): Language;
   MapFrame: ComponentType<MapFrameProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
   /** Absent in builds without store billing. */
   billing?: Billing;
 }

@@ -85,12 +85,12 @@ export const maxFontScales: Record<TextVariant, number> = {
   title: 1.4,
   heading: 1.6,
   subheading: 1.7,
-  input: COMPACT_FONT_SCALE,
+  input: 1.75,
   body: 2,
   bodyStrong: 1.8,
   caption: 2,
   captionStrong: 2,
-  badge: COMPACT_FONT_SCALE,
+  badge: 2,
 };
 
 /** Only floating elements cast a shadow. */

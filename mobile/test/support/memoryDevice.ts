@@ -70,5 +70,6 @@ export function createMemoryDevice(): Device {
     getLanguage: () => 'en',
     MapFrame: () => null,
     PdfViewer: () => null,
+    TimePicker: () => null,
   };
 }

@@ -11,12 +11,18 @@ import type { settings } from '../../../mobile/src/i18n/en/settings';
 import type { RootStackParams, TabParams } from '../../../mobile/src/navigation/types';
 import { sizes } from '../../../mobile/src/theme/tokens';
 import type { AppDriver } from '../../support/AppDriver';
-import { findClippedText, findSmallTargets, findUnreachableControls } from './pageChecks';
+import {
+  buildLargeTextCss,
+  findClippedText,
+  findSmallTargets,
+  findUnreachableControls,
+} from './pageChecks';
 
 export type RouteName = Exclude<keyof RootStackParams, 'Tabs'> | keyof TabParams;
 type ExtraCheck = 'axe' | 'largeText' | 'keyboard';
 
-const LARGE_FONT_SCALE = 1.3;
+/** The largest text size setting on iOS. Android's is 2. */
+const LARGEST_FONT_SCALE = 3.571;
 const KEYBOARD_HEIGHT = 290;
 const LAYOUT_TIMEOUT_MS = 3000;
 const FIELD_SELECTOR = 'textarea, input:not([role=switch])';
@@ -25,19 +31,6 @@ const CONTROL_SELECTOR = `${FIELD_SELECTOR}, [role=button], [role=link], [role=t
 /** A translation key, an uninterpolated value, an error code or a stringified non-value. */
 const RAW_TEXT_PATTERN =
   /^[a-z]+(\.[\w-]+)*\.(?!es$|com$|org$|test$)[\w-]+$|\{\{|\b[a-z]+(_[a-z]+)+\b|\b(undefined|null|NaN|Infinity|Invalid date)\b|\[object /;
-
-/** Scales inline font sizes and line heights, as the phone's text size setting does. */
-function buildLargeTextCss() {
-  return ['font-size', 'line-height']
-    .flatMap(property =>
-      Array.from(
-        { length: 60 },
-        (_value, size) =>
-          `[style*="${property}: ${size}px"] { ${property}: ${size * LARGE_FONT_SCALE}px !important }`,
-      ),
-    )
-    .join('\n');
-}
 
 function isTabName(route: RouteName): route is keyof TabParams {
   return route in common.tabs;
@@ -162,10 +155,21 @@ export class TourDriver {
     );
   }
 
+  private async checkReachability(stopName: string) {
+    const controls = this.locateInForeground(CONTROL_SELECTOR);
+    this.addProblems(
+      stopName,
+      await controls.evaluateAll(findUnreachableControls, sizes.touchTarget),
+    );
+  }
+
   private async checkLargeText(stopName: string) {
-    const style = await this.app.page.addStyleTag({ content: buildLargeTextCss() });
+    const texts = this.app.page.locator('body [dir], body [dir] span');
+    const content = await texts.evaluateAll(buildLargeTextCss, LARGEST_FONT_SCALE);
+    const style = await this.app.page.addStyleTag({ content });
     await this.app.saveScreenshot(`tour-${stopName}`);
     await this.checkLayout(stopName);
+    await this.checkReachability(stopName);
     await style.evaluate((element: Element) => element.remove());
   }
 
@@ -179,11 +183,7 @@ export class TourDriver {
     await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
     await expect(lastField, `${stopName}: the focused field`).toBeInViewport({ ratio: 0.9 });
     await this.app.saveScreenshot(`tour-${stopName}`);
-    const controls = this.locateInForeground(CONTROL_SELECTOR);
-    this.addProblems(
-      stopName,
-      await controls.evaluateAll(findUnreachableControls, sizes.touchTarget),
-    );
+    await this.checkReachability(stopName);
     await lastField.blur();
     await page.setViewportSize(viewport);
   }

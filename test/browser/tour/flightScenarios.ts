@@ -4,6 +4,24 @@ import { confirmTakeOff, tickAllItems } from '../../support/flights';
 import { PlannerDriver } from '../../support/PlannerDriver';
 import type { TourDriver } from './TourDriver';
 
+async function visitPickers(tour: TourDriver) {
+  const { t } = tour.app;
+  await tour.checkSheet('FlightDetails', 'time', `${t('flights.fields.time')}:`);
+  await tour.pressButton(`${t('flights.fields.date')}:`);
+  await tour.checkStop(
+    'FlightDetails',
+    'days',
+    tour.app.getButton(t('common.calendar.month.next')),
+  );
+  await tour.pressButton(/\d{4}$/);
+  await tour.checkStop(
+    'FlightDetails',
+    'months',
+    tour.app.getButton(t('common.calendar.year.next')),
+  );
+  await tour.closeSheet();
+}
+
 export async function visitPlanner(tour: TourDriver) {
   const { app } = tour;
   const { t, page } = app;
@@ -39,6 +57,7 @@ export async function visitPlanner(tour: TourDriver) {
 
   await app.getButton(t('common.save')).click();
   await tour.checkStop('FlightDetails', 'draft', page.getByTestId('weather-chart'));
+  await visitPickers(tour);
 }
 
 async function visitBriefing(tour: TourDriver) {

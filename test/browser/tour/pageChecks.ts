@@ -56,3 +56,30 @@ export function findUnreachableControls(controls: Element[], minSize: number) {
       : [];
   });
 }
+
+/**
+ * Marks `texts` and returns CSS that enlarges each as a phone would at `fontScale`. The browser
+ * ignores `maxFontSizeMultiplier` and `allowFontScaling`, so they are read from React's tree.
+ */
+export function buildLargeTextCss(texts: HTMLElement[], fontScale: number) {
+  function findMaxScale(element: Element) {
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    for (; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+    }
+    return Infinity;
+  }
+
+  const rules = texts.map((element, index) => {
+    const scale = Math.min(fontScale, findMaxScale(element));
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textIndex = String(index);
+    return `[data-text-index="${index}"] {
+      font-size: calc(${fontSize} * ${scale}) !important;
+      line-height: calc(${lineHeight} * ${scale}) !important;
+    }`;
+  });
+  return rules.join('\n');
+}

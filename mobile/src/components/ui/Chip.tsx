@@ -78,7 +78,7 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: spacing.xs },
   pill: {
     borderRadius: radii.pill,
     borderWidth: 1,

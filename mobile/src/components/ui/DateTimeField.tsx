@@ -29,15 +29,15 @@ export function DateTimeField({
   const time = useFormatter().formatTime(value, timeZone);
   return (
     <Stack gap="xs">
-      <Row gap="md" align="flex-start">
-        <Stack style={styles.date}>
+      <Row wrap gap="md" align="flex-end">
+        <Stack style={styles.field}>
           <DateField
             label={dateLabel}
             value={date}
             onChange={nextDate => onChange(toInstant(nextDate, time, timeZone))}
           />
         </Stack>
-        <Stack style={styles.time}>
+        <Stack style={styles.field}>
           <TimeField
             label={timeLabel}
             value={time}
@@ -50,4 +50,4 @@ export function DateTimeField({
   );
 }
 
-const styles = StyleSheet.create({ date: { flex: 3 }, time: { flex: 2 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, maxWidth: '100%' } });

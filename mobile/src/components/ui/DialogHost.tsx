@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useLayoutEffect } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -78,13 +78,15 @@ function ConfirmationDialog({
   );
 }
 
-/** Shows the dialogs that `requestConfirmation` queues. Each native window mounts one. */
+/**
+ * Shows the dialogs that `requestConfirmation` queues. Each native window mounts one, which also
+ * guards it against a double tap whenever a sheet or dialog opens or closes.
+ */
 export function DialogHost(): ReactNode {
   const hostId = useId();
-  const confirmation = useConfirmationStore(({ hostIds, queue }) =>
-    hostIds.at(-1) === hostId ? queue[0] : undefined,
-  );
-  useEffect(() => {
+  const isTopmost = useConfirmationStore(({ hostIds }) => hostIds.at(-1) === hostId);
+  const confirmation = useConfirmationStore(({ queue }) => queue[0]);
+  useLayoutEffect(() => {
     useConfirmationStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
     return () =>
       useConfirmationStore.setState(({ hostIds }) => ({
@@ -92,10 +94,10 @@ export function DialogHost(): ReactNode {
       }));
   }, [hostId]);
   return (
-    confirmation && (
+    isTopmost && (
       <>
-        <ConfirmationDialog {...confirmation} />
-        <DoubleTapGuard key={confirmation.title} />
+        {confirmation && <ConfirmationDialog {...confirmation} />}
+        <DoubleTapGuard key={confirmation?.title} />
       </>
     )
   );

@@ -9,7 +9,7 @@ import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { sizes, spacing } from '../../theme';
 import type { Tone } from '../../theme';
 import { Icon, IconCircle } from './Icon';
-import { Row, Stack } from './Stack';
+import { Row, SplitRow, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,6 +21,7 @@ interface RowContentProps {
   icon?: LucideIcon;
   tone?: Tone;
   leading?: ReactNode;
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
@@ -31,24 +32,27 @@ function RowContent({
   icon,
   tone,
   leading,
+  badge,
   trailing,
 }: RowContentProps): ReactNode {
   return (
     <Row gap="md" style={styles.row}>
       {leading}
       {icon && <IconCircle icon={icon} tone={tone} size={36} />}
-      <Stack fill style={styles.labels}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text
-            variant={emphasizeSubtitle ? 'captionStrong' : 'caption'}
-            color="textSecondary"
-            tone={emphasizeSubtitle ? tone : undefined}
-          >
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
+      <SplitRow fill trailing={badge}>
+        <Stack style={styles.labels}>
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? (
+            <Text
+              variant={emphasizeSubtitle ? 'captionStrong' : 'caption'}
+              color="textSecondary"
+              tone={emphasizeSubtitle ? tone : undefined}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+      </SplitRow>
       {trailing}
     </Row>
   );
@@ -120,10 +124,8 @@ export function SwitchRow({ value, onChange, ...content }: ToggleRowProps): Reac
 
 export function KeyValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row gap="lg" align="flex-start" style={styles.keyValue}>
-      <Text color="textSecondary" style={styles.key}>
-        {label}
-      </Text>
+    <Row wrap gap="lg" align="flex-start" style={styles.keyValue}>
+      <Text color="textSecondary">{label}</Text>
       <Text variant="bodyStrong" align="right" style={styles.value}>
         {value}
       </Text>
@@ -135,7 +137,6 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.md },
   labels: { gap: 2 },
   switchLabel: { flex: 1 },
-  keyValue: { paddingVertical: spacing.md },
-  key: { maxWidth: '50%' },
-  value: { flex: 1, lineHeight: 22 },
+  keyValue: { paddingVertical: spacing.md, rowGap: 0 },
+  value: { flexBasis: '38%', flexGrow: 1, lineHeight: 22 },
 });

@@ -3,12 +3,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { colors, maxFontScales, radii, sizes, spacing } from '../../theme';
-import { FieldMessage } from './FieldMessage';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { FieldFrame } from './FieldFrame';
 import type { FieldMessageProps } from './FieldMessage';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Row, Stack } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -31,6 +31,7 @@ export function PickerField({
   hint,
 }: PickerFieldProps): ReactNode {
   const { t } = useTranslation();
+  const shownText = valueText ?? t('common.notSet');
   const canClear = onClear !== undefined && valueText !== null;
 
   function handlePress(): void {
@@ -39,27 +40,16 @@ export function PickerField({
   }
 
   return (
-    <Stack gap="xs">
+    <FieldFrame label={label} error={error} hint={hint}>
       <Row style={[styles.outline, Boolean(error) && styles.invalid]}>
         <Touchable
-          aria-label={`${label}: ${valueText ?? t('common.notSet')}`}
+          aria-label={`${label}: ${shownText}`}
           onPress={handlePress}
           style={styles.target}
         >
-          {valueText !== null && (
-            <Text
-              variant="caption"
-              color={error ? 'danger' : 'textSecondary'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={maxFontScales.input}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          )}
           <Row justify="space-between">
             <Text variant="input" color={valueText === null ? 'textSecondary' : 'text'}>
-              {valueText ?? label}
+              {shownText}
             </Text>
             {!canClear && <Icon icon={icon} />}
           </Row>
@@ -73,16 +63,14 @@ export function PickerField({
           />
         )}
       </Row>
-      <FieldMessage error={error} hint={hint} />
-    </Stack>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   outline: {
     gap: 0,
-    // Matches the room that Paper's outlined input leaves for its label.
-    marginTop: 6,
+    minHeight: sizes.control,
     borderWidth: 1.5,
     borderColor: colors.borderStrong,
     borderRadius: radii.control,
@@ -94,14 +82,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
-  },
-  label: {
-    position: 'absolute',
-    top: 0,
-    left: 10,
-    transform: [{ translateY: '-50%' }],
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.badge,
-    backgroundColor: colors.surface,
   },
 });

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { answerConfirmation, useConfirmationStore } from '../../feedback/confirmation';
 import { colors, radii, spacing } from '../../theme';
 import { DialogHost } from './DialogHost';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -88,7 +87,6 @@ export function Sheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-      <DoubleTapGuard />
       <DialogHost />
       <ToastHost />
     </Modal>

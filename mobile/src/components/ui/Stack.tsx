@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { FlexStyle, ViewProps } from 'react-native';
 import { spacing } from '../../theme';
 
@@ -31,3 +31,22 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }):
     />
   );
 }
+
+/** Text with `trailing` at its side, or beneath it when large text would leave the text too narrow. */
+export function SplitRow({
+  trailing,
+  children,
+  ...props
+}: Pick<StackProps, 'children' | 'align' | 'fill'> & { trailing: ReactNode }): ReactNode {
+  return (
+    <Row wrap {...props} style={styles.splitRow}>
+      <View style={styles.splitText}>{children}</View>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  splitRow: { rowGap: spacing.xs },
+  splitText: { flexBasis: 152, flexGrow: 1, flexShrink: 1 },
+});

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, spacing } from '../../theme';
@@ -12,8 +13,16 @@ interface TabStripProps<Value> {
 }
 
 export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const tabOffsets = useRef(new Map<Value, number>());
+  // With large text the tabs are wider than the screen.
+  useEffect(() => {
+    const offset = tabOffsets.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - spacing.xxxl) });
+  }, [value]);
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -27,6 +36,7 @@ export function TabStrip<Value>({ options, value, onChange }: TabStripProps<Valu
             key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
+            onLayout={event => tabOffsets.current.set(option.value, event.nativeEvent.layout.x)}
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >

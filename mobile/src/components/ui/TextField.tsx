@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import type { TextInput as NativeTextInput } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import type { TextInputProps } from 'react-native-paper';
-import { colors, maxFontScales, radii } from '../../theme';
-import { FieldMessage } from './FieldMessage';
+import { colors, maxFontScales, radii, sizes, spacing } from '../../theme';
+import { FieldFrame } from './FieldFrame';
 import type { FieldMessageProps } from './FieldMessage';
-import { Stack } from './Stack';
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'label' | 'error' | 'ref'>, FieldMessageProps {
@@ -16,25 +15,24 @@ export interface TextFieldProps
 
 export function TextField({ label, error, hint, ...props }: TextFieldProps): ReactNode {
   return (
-    <Stack gap="xs">
+    <FieldFrame label={label} error={error} hint={hint}>
       <TextInput
         mode="outlined"
-        label={label}
         aria-label={label}
         error={Boolean(error)}
         maxFontSizeMultiplier={maxFontScales.input}
         outlineStyle={styles.outline}
-        style={styles.input}
+        style={[styles.input, !props.multiline && styles.singleLine]}
         contentStyle={props.multiline && styles.multiline}
         {...props}
       />
-      <FieldMessage error={error} hint={hint} />
-    </Stack>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
   input: { backgroundColor: colors.surface },
+  singleLine: { height: sizes.control },
   outline: { borderRadius: radii.control, borderWidth: 1.5 },
-  multiline: { minHeight: 104 },
+  multiline: { minHeight: 104, paddingTop: spacing.lg, paddingBottom: spacing.lg },
 });

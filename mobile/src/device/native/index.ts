@@ -14,6 +14,7 @@ import { pickers } from './pickers';
 import { createReminders } from './reminders';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
+import { TimePicker } from './TimePicker';
 
 /** Call while the bundle loads: Android delivers notification events before any UI mounts. */
 export function createNativeDevice(apiUrl: string): Device {
@@ -34,5 +35,6 @@ export function createNativeDevice(apiUrl: string): Device {
     getLanguage,
     MapFrame,
     PdfViewer,
+    TimePicker,
   };
 }

@@ -10,7 +10,7 @@ export const auth = {
   code: 'Six-digit code',
   signIn: 'Sign in',
   resend: 'Send a new code',
-  resendIn: 'Send a new code in {{seconds}} s',
+  resendIn: 'Send a new code in {{seconds}}\u00a0s',
   languages: { en: 'English', es: 'Español' },
   profile: {
     setupTitle: 'Set up your profile',

@@ -27,6 +27,13 @@ export const common = {
   shortGuidance: 'Guidance only. Check the official sources.',
   linkFailed: 'No app on this phone can open that link.',
   tabs: { Home: 'Home', Logbook: 'Logbook', Fleet: 'Fleet', Team: 'Team', More: 'More' },
+  /** Patterns use Moment's tokens. The week starts on Monday. */
+  calendar: {
+    weekdayInitials: 'MTWTFSS',
+    dayPattern: 'dddd D MMMM YYYY',
+    month: { pattern: 'MMMM YYYY', previous: 'Previous month', next: 'Next month' },
+    year: { pattern: 'YYYY', previous: 'Previous year', next: 'Next year' },
+  },
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

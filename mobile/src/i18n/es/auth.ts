@@ -13,7 +13,7 @@ export const auth: typeof english = {
   code: 'Código de seis cifras',
   signIn: 'Entrar',
   resend: 'Enviar otro código',
-  resendIn: 'Enviar otro código en {{seconds}} s',
+  resendIn: 'Enviar otro código en {{seconds}}\u00a0s',
   languages: { en: 'English', es: 'Español' },
   profile: {
     setupTitle: 'Completa tu perfil',

@@ -29,6 +29,12 @@ export const common: typeof english = {
   shortGuidance: 'Orientativo. Consulta las fuentes oficiales.',
   linkFailed: 'Ninguna app de este móvil puede abrir ese enlace.',
   tabs: { Home: 'Inicio', Logbook: 'Vuelos', Fleet: 'Flota', Team: 'Equipo', More: 'Más' },
+  calendar: {
+    weekdayInitials: 'LMXJVSD',
+    dayPattern: 'dddd, D [de] MMMM [de] YYYY',
+    month: { pattern: 'MMMM [de] YYYY', previous: 'Mes anterior', next: 'Mes siguiente' },
+    year: { pattern: 'YYYY', previous: 'Año anterior', next: 'Año siguiente' },
+  },
   unsaved: {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito aquí no se ha guardado.',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { Banner, FieldMessage, Icon, Row, Touchable } from '../../../components/ui';
 import { describeError } from '../../../i18n';
-import { colors, radii, sizes, spacing, typography } from '../../../theme';
+import { colors, maxFontScales, radii, sizes, spacing, typography } from '../../../theme';
 import { LimitNotice } from '../../plans';
 import type { Composer } from '../hooks/useComposer';
 
@@ -50,6 +50,7 @@ export function ComposerBar({ composer, isOnline }: ComposerBarProps): ReactNode
           aria-label={t('assistant.field')}
           placeholder={t('assistant.field')}
           placeholderTextColor={colors.textSecondary}
+          maxFontSizeMultiplier={maxFontScales.input}
           readOnly={isPending}
           value={isPending ? '' : draft}
           onChangeText={composer.changeDraft}

@@ -96,14 +96,14 @@ export function ContextPicker({ flight, onChange }: ContextPickerProps): ReactNo
   return (
     <>
       <Touchable onPress={openSheet} style={[styles.gutters, styles.bar]}>
-        <Row>
+        <Row wrap justify="space-between" style={styles.barContent}>
           <Text color="textSecondary">{t('assistant.context.title')}</Text>
-          <Stack fill>
-            <Text variant="bodyStrong" color="accent" align="right" numberOfLines={2}>
+          <Row style={styles.choice}>
+            <Text variant="bodyStrong" color="accent" numberOfLines={2}>
               {flight?.title ?? t('assistant.context.none')}
             </Text>
-          </Stack>
-          <Icon icon={ChevronDown} size={18} color="accent" />
+            <Icon icon={ChevronDown} size={18} color="accent" />
+          </Row>
         </Row>
       </Touchable>
       {isOpen && (
@@ -122,5 +122,7 @@ export function ContextPicker({ flight, onChange }: ContextPickerProps): ReactNo
 const styles = StyleSheet.create({
   gutters: { paddingHorizontal: spacing.lg },
   bar: { borderBottomWidth: 1, borderColor: colors.border },
+  barContent: { rowGap: 0 },
+  choice: { maxWidth: '100%' },
   empty: { paddingVertical: spacing.lg },
 });

@@ -14,7 +14,6 @@ import {
   Banner,
   DividedList,
   FieldMessage,
-  FontScaleLimit,
   Icon,
   Row,
   Stack,
@@ -95,16 +94,14 @@ export function AttachmentsField<Values extends FieldValues>({
         />
       )}
       {!isFull && (
-        <Row align="stretch">
+        <Row wrap align="stretch">
           {SOURCES.map(({ source, icon }) => (
-            <FontScaleLimit key={source}>
-              <Touchable onPress={() => addAttachment(source)} style={styles.source}>
-                <Icon icon={icon} color="accent" size={22} />
-                <Text variant="bodyStrong" color="accent" align="center">
-                  {t(`attachments.sources.${source}`)}
-                </Text>
-              </Touchable>
-            </FontScaleLimit>
+            <Touchable key={source} onPress={() => addAttachment(source)} style={styles.source}>
+              <Icon icon={icon} color="accent" size={22} />
+              <Text variant="bodyStrong" color="accent" align="center">
+                {t(`attachments.sources.${source}`)}
+              </Text>
+            </Touchable>
           ))}
         </Row>
       )}
@@ -123,7 +120,8 @@ export function AttachmentsField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   source: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,

@@ -19,7 +19,7 @@ export function BriefingSummary({ rows, onSelect }: BriefingSummaryProps): React
           title={t(`briefing.topics.${topic}`)}
           subtitle={summary}
           emphasizeSubtitle={level !== 'clear'}
-          trailing={
+          badge={
             topic !== 'airspace' &&
             (level === 'high' || level === 'caution') && (
               <Badge label={t(`briefing.levels.${level}`)} tone={appearance.tone} />

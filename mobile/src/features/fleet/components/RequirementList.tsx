@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GuidanceNotice } from '../../../components/common';
-import { Badge, Banner, ListCard, Row, Stack, Text } from '../../../components/ui';
+import { Badge, Banner, ListCard, SplitRow, Stack, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 import { MassWarning } from './MassWarning';
 
@@ -40,10 +40,13 @@ function RequirementRow({ requirement }: { requirement: DroneRequirement }): Rea
       : t(`fleet.requirements.exemptions.${code}`);
   return (
     <Stack accessible gap="xs" testID={`requirement-${code}`} style={styles.row}>
-      <Row justify="space-between">
+      <SplitRow
+        trailing={
+          <Badge {...LEVEL_APPEARANCES[level]} label={t(`fleet.requirements.levels.${level}`)} />
+        }
+      >
         <Text variant="bodyStrong">{t(`fleet.requirements.codes.${code}`)}</Text>
-        <Badge {...LEVEL_APPEARANCES[level]} label={t(`fleet.requirements.levels.${level}`)} />
-      </Row>
+      </SplitRow>
       <Text color="textSecondary">{explanation}</Text>
     </Stack>
   );

@@ -57,5 +57,5 @@ export function DroneField({ flight, error, onChange }: DroneFieldProps): ReactN
   );
 }
 
-// Centres the button on the field's outline, which starts below the floating label.
-const styles = StyleSheet.create({ addButton: { marginTop: 7 } });
+// Centres the button on the field's outline, which starts below the label.
+const styles = StyleSheet.create({ addButton: { marginTop: 10 } });

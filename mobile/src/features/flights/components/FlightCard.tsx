@@ -7,7 +7,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Icon, Row, Stack, Text } from '../../../components/ui';
+import { Card, Divider, Icon, Row, SplitRow, Text } from '../../../components/ui';
 import { describeSiteTime, useFormatter } from '../../../i18n';
 import { useUser } from '../../../store';
 import { FlightStatusBadge } from './FlightStatusBadge';
@@ -34,15 +34,12 @@ export function FlightCard({
   const durationMin = flight.status === 'completed' ? getFlownMinutes(flight) : flight.durationMin;
   return (
     <Card testID="flight-card" onPress={onPress}>
-      <Row align="flex-start">
-        <Stack fill>
-          <Text variant="subheading" numberOfLines={2}>
-            {flight.title}
-          </Text>
-          <Text color="textSecondary">{describeSiteTime(flight, formatter)}</Text>
-        </Stack>
-        <FlightStatusBadge status={flight.status} />
-      </Row>
+      <SplitRow align="flex-start" trailing={<FlightStatusBadge status={flight.status} />}>
+        <Text variant="subheading" numberOfLines={2}>
+          {flight.title}
+        </Text>
+        <Text color="textSecondary">{describeSiteTime(flight, formatter)}</Text>
+      </SplitRow>
       {children}
       <Divider />
       <Row wrap gap="md">

@@ -26,7 +26,13 @@ export function FlightTimer({ flight }: { flight: Flight }): ReactNode {
       <Text variant="captionStrong" color="textInverse">
         {t('flights.log.elapsed')}
       </Text>
-      <Text variant="display" color="textInverse" role="timer" style={styles.digits}>
+      <Text
+        variant="display"
+        color="textInverse"
+        role="timer"
+        allowFontScaling={false}
+        style={styles.digits}
+      >
         {formatElapsed(endMs - Date.parse(getFlightStart(flight)))}
       </Text>
       <Text variant="subheading" color="textInverse">

@@ -43,7 +43,8 @@ export function FlightLogView(props: FlightLogViewProps): ReactNode {
   const { t } = useTranslation();
   const { values, editedFlight, errors, setFields } = props.editor;
   const timeZone = getSiteTimeZone(values.geometry);
-  const title = t(values.status === 'in_progress' ? 'flights.log.inProgress' : 'flights.log.title');
+  const isFlying = values.status === 'in_progress' && !values.actualEnd;
+  const title = t(isFlying ? 'flights.log.inProgress' : 'flights.log.title');
   return (
     <Screen
       background="surface"

@@ -80,7 +80,7 @@ export function QuantitySheet({
       {verdict}
       {children}
       <Stack gap="xs">
-        <Row>
+        <Row align="flex-end">
           <Stack fill>
             <NumberField
               selectTextOnFocus

@@ -2,7 +2,7 @@ import type { LimitId } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Stack, Text, TONE_ICONS, Touchable } from '../../../components/ui';
+import { Icon, Row, SplitRow, Text, TONE_ICONS, Touchable } from '../../../components/ui';
 import { useRootNavigation } from '../../../hooks';
 import { useFormatter } from '../../../i18n';
 import { radii, spacing, tones } from '../../../theme';
@@ -28,12 +28,16 @@ export function LimitNotice({ limit }: { limit: LimitId }): ReactNode {
     >
       <Row>
         <Icon icon={TONE_ICONS[tone]} tone={tone} />
-        <Stack fill>
+        <SplitRow
+          fill
+          trailing={
+            <Text variant="bodyStrong" color="accent">
+              {t('plans.seePlans')}
+            </Text>
+          }
+        >
           <Text>{message}</Text>
-        </Stack>
-        <Text variant="bodyStrong" color="accent">
-          {t('plans.seePlans')}
-        </Text>
+        </SplitRow>
       </Row>
     </Touchable>
   );

@@ -7,7 +7,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Icon, Section, Text, Touchable } from '../../../components/ui';
+import {
+  Badge,
+  Card,
+  FontScaleLimit,
+  Icon,
+  Section,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { useFormatter } from '../../../i18n';
 import { formatLimitAmount } from '../formatLimitAmount';
 import type { PlanPrices } from '../hooks/useCheckout';
@@ -114,34 +122,36 @@ export function PlanComparison(props: PlanComparisonProps): ReactNode {
   const formatter = useFormatter();
   return (
     <Section title={t('plans.comparison.title')}>
-      <Card style={styles.table}>
-        <View role="radiogroup" aria-label={t('plans.title')} style={styles.row}>
-          <View style={styles.labelColumn} />
-          {PLAN_IDS.map(plan => (
-            <PlanHeading key={plan} plan={plan} {...props} />
-          ))}
-        </View>
-        {LIMIT_IDS.map(limit => (
-          <View key={limit} style={[styles.row, styles.dividedRow]}>
-            <View style={styles.labelColumn}>
-              <Text variant="captionStrong">{t(`plans.limits.${limit}`)}</Text>
-              {MONTHLY_LIMIT_IDS.includes(limit) && (
-                <Text variant="caption" color="textSecondary">
-                  {t('plans.comparison.perMonth')}
-                </Text>
-              )}
-            </View>
+      <FontScaleLimit>
+        <Card style={styles.table}>
+          <View role="radiogroup" aria-label={t('plans.title')} style={styles.row}>
+            <View style={styles.labelColumn} />
             {PLAN_IDS.map(plan => (
-              <LimitCell
-                key={plan}
-                plan={plan}
-                limit={limit}
-                isHighlighted={plan === props.highlightedPlan}
-              />
+              <PlanHeading key={plan} plan={plan} {...props} />
             ))}
           </View>
-        ))}
-      </Card>
+          {LIMIT_IDS.map(limit => (
+            <View key={limit} style={[styles.row, styles.dividedRow]}>
+              <View style={styles.labelColumn}>
+                <Text variant="captionStrong">{t(`plans.limits.${limit}`)}</Text>
+                {MONTHLY_LIMIT_IDS.includes(limit) && (
+                  <Text variant="caption" color="textSecondary">
+                    {t('plans.comparison.perMonth')}
+                  </Text>
+                )}
+              </View>
+              {PLAN_IDS.map(plan => (
+                <LimitCell
+                  key={plan}
+                  plan={plan}
+                  limit={limit}
+                  isHighlighted={plan === props.highlightedPlan}
+                />
+              ))}
+            </View>
+          ))}
+        </Card>
+      </FontScaleLimit>
       <Text variant="caption" color="textSecondary">
         {t('plans.comparison.included', { size: formatter.formatBytes(MAX_FILE_BYTES) })}
       </Text>

@@ -34,19 +34,19 @@ function UsageMeter({ limit, used, max, level }: Allowance): ReactNode {
   const tone = level === 'exhausted' ? 'warning' : undefined;
   return (
     <Stack gap="xs">
-      <Row gap="xs">
-        <Stack fill>
-          <Text>{label}</Text>
-        </Stack>
-        {tone && <Icon icon={TriangleAlert} size={16} tone={tone} />}
-        <Text variant="bodyStrong" tone={tone}>
-          {max === null
-            ? t('plans.usage.unlimitedAmount', { used: usedText })
-            : t('plans.usage.amount', {
-                used: usedText,
-                max: formatLimitAmount(formatter, limit, max),
-              })}
-        </Text>
+      <Row wrap gap="xs" justify="space-between">
+        <Text>{label}</Text>
+        <Row gap="xs">
+          {tone && <Icon icon={TriangleAlert} size={16} tone={tone} />}
+          <Text variant="bodyStrong" tone={tone}>
+            {max === null
+              ? t('plans.usage.unlimitedAmount', { used: usedText })
+              : t('plans.usage.amount', {
+                  used: usedText,
+                  max: formatLimitAmount(formatter, limit, max),
+                })}
+          </Text>
+        </Row>
       </Row>
       {max !== null && <ProgressBar label={label} fraction={used / max} tone={tone} />}
     </Stack>

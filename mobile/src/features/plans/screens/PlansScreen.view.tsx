@@ -2,7 +2,7 @@ import type { PaidPlanId, PlanId } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '../../../components/common';
-import { Button, FontScaleLimit, Text } from '../../../components/ui';
+import { Button, Text } from '../../../components/ui';
 import { CheckoutFooter } from '../components/CheckoutFooter';
 import { LimitReason } from '../components/LimitReason';
 import type { ReachedLimit } from '../components/LimitReason';
@@ -40,15 +40,15 @@ export function PlansView({
       ) : (
         <UsageSection {...usage} />
       )}
-      <FontScaleLimit>
-        <PlanComparison
-          prices={checkout.prices}
-          currentPlan={usage.plan}
-          selectablePlans={selectablePlans}
-          highlightedPlan={selectedPlan ?? usage.plan}
-          onSelect={onSelectPlan}
-        />
-      </FontScaleLimit>
+
+      <PlanComparison
+        prices={checkout.prices}
+        currentPlan={usage.plan}
+        selectablePlans={selectablePlans}
+        highlightedPlan={selectedPlan ?? usage.plan}
+        onSelect={onSelectPlan}
+      />
+
       {reachedLimit && <UsageSection {...usage} />}
       <Button
         variant="secondary"

@@ -60,15 +60,22 @@ export function IssueCard({
       {dependents.length > 0 && (
         <RecordLabelList title={t('sync.dependents')} records={dependents} />
       )}
-      <Row align="stretch">
-        <Button compact fill variant="secondary" {...dismissal} />
-        {resolution && <Button compact fill variant="tinted" {...resolution} />}
+      <Row wrap>
+        <Stack style={styles.action}>
+          <Button compact variant="secondary" {...dismissal} />
+        </Stack>
+        {resolution && (
+          <Stack style={styles.action}>
+            <Button compact variant="tinted" {...resolution} />
+          </Stack>
+        )}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   valueBox: {
     borderRadius: radii.control,
     paddingHorizontal: spacing.md,

@@ -66,7 +66,7 @@ export function MemberRow({
             maxFontSizeMultiplier={1}
           />
         }
-        trailing={
+        badge={
           <Badge label={t(`team.roles.${member.role}`)} tone={isPilot ? 'neutral' : 'accent'} />
         }
         onPress={!isSelf && canRemoveMember(user, member) ? () => setIsSheetOpen(true) : undefined}

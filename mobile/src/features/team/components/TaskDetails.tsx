@@ -48,7 +48,7 @@ export function TaskDetails({ task }: { task: TeamTask }): ReactNode {
   const { status, dueDate, flightId, flightTitle } = task;
   if (status === 'done' || (!dueDate && !flightTitle)) return null;
   return (
-    <Row style={styles.details}>
+    <Row wrap style={styles.details}>
       {dueDate && <DueBadge dueDate={dueDate} />}
       {flightTitle && <FlightBadge flightId={flightId} title={flightTitle} />}
     </Row>
@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
     marginLeft: spacing.xl + spacing.md,
     marginTop: -spacing.md,
     minHeight: sizes.touchTarget,
+    alignContent: 'center',
+    rowGap: 0,
   },
   flight: { flexShrink: 1, paddingVertical: spacing.sm },
 });

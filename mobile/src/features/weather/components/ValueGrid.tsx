@@ -26,6 +26,6 @@ export function ValueGrid({ items }: { items: (LabelledValue & { tone?: Tone })[
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
-  innerCell: { minWidth: '33%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.md },
+  innerCell: { minWidth: '30%' },
 });

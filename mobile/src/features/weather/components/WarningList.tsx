@@ -1,7 +1,7 @@
 import type { WeatherWarning } from '@vencejo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, Row, Stack, Text } from '../../../components/ui';
+import { Badge, Icon, Row, SplitRow, Stack, Text } from '../../../components/ui';
 import { useFormatter } from '../../../i18n';
 import { WARNING_ICONS, WEATHER_APPEARANCES } from '../appearance';
 import { describeWeatherWarnings } from '../warningText';
@@ -20,13 +20,17 @@ export function WarningList({ warnings, timeZone }: WarningListProps): ReactNode
       {lines.map(({ kind, level, title, detail }) => (
         <Row key={kind} role="listitem" accessible gap="md" testID={`weather-warning-${kind}`}>
           <Icon icon={WARNING_ICONS[kind]} tone={WEATHER_APPEARANCES[level].tone} />
-          <Stack fill>
+          <SplitRow
+            fill
+            trailing={
+              <Badge label={t(`weather.level.${level}`)} tone={WEATHER_APPEARANCES[level].tone} />
+            }
+          >
             <Text variant="bodyStrong">{title}</Text>
             <Text variant="caption" color="textSecondary">
               {detail}
             </Text>
-          </Stack>
-          <Badge label={t(`weather.level.${level}`)} tone={WEATHER_APPEARANCES[level].tone} />
+          </SplitRow>
         </Row>
       ))}
     </Stack>

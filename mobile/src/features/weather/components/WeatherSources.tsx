@@ -29,7 +29,7 @@ export function WeatherSources({ updatedAt, timeZone }: WeatherSourcesProps): Re
           {t('weather.updated', { time: formatDataTime(formatter, updatedAt, timeZone) })}
         </Text>
       ) : null}
-      <Row gap="md" justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         {SOURCES.map(({ name, url }) => (
           <Touchable key={name} role="link" onPress={() => openUrl(url)} style={styles.link}>
             <Text variant="caption" color="accent">

@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text, Touchable } from '../../../../components/ui';
+import { Icon, Row, SplitRow, Text, Touchable } from '../../../../components/ui';
 import { useFormatter } from '../../../../i18n';
 import { spacing } from '../../../../theme';
 import type { ScheduleItem } from '../../hooks/useMaintenanceSchedule';
@@ -48,12 +48,11 @@ export function ActionRow({
         </Touchable>
       )}
       <Touchable disabled={!canEdit} onPress={onPress} style={styles.labels}>
-        <Row justify="space-between" align="flex-start">
+        <SplitRow align="flex-start" trailing={<DueStateBadge dueState={dueState} />}>
           <Text variant="bodyStrong" color={isDone ? 'textSecondary' : 'text'}>
             {action.title}
           </Text>
-          <DueStateBadge dueState={dueState} />
-        </Row>
+        </SplitRow>
         <Text variant="caption" color="textSecondary">
           {describeDeadline(action, formatter)}
         </Text>

@@ -1,6 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Divider, Row, Stack, Text } from '../../../../components/ui';
 import { useFormatter } from '../../../../i18n';
 import type { DroneSummary } from '../../hooks/useDroneSummaries';
@@ -8,7 +9,7 @@ import { DroneHeading } from '../DroneHeading';
 
 function Statistic({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Stack accessible fill>
+    <Stack accessible style={styles.statistic}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -34,7 +35,7 @@ export function OverviewCard({
     <Card>
       <DroneHeading drone={drone} />
       <Divider />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Statistic
           label={t('fleet.detail.flownTime')}
           value={formatter.formatDuration(drone.flownMinutes)}
@@ -54,3 +55,5 @@ export function OverviewCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ statistic: { minWidth: '48%', maxWidth: '100%' } });

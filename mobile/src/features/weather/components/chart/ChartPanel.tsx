@@ -123,8 +123,10 @@ export function ChartPanel(props: ChartPanelProps): ReactNode {
   const cursorX = scale.getX((frame.selectedHour.startMs + frame.selectedHour.endMs) / 2);
   return (
     <Stack gap="sm">
-      <Row justify="space-between" accessible>
-        <Text variant="bodyStrong">{title}</Text>
+      <Row accessible>
+        <Stack fill>
+          <Text variant="bodyStrong">{title}</Text>
+        </Stack>
         <Text variant="bodyStrong">{value}</Text>
       </Row>
       {legend}
