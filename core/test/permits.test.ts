@@ -74,3 +74,12 @@ test.each([
   const permit = { filedPlan: filedPlanSchema.parse(flight) };
   expect(hasFlightChangedSinceFiling({ ...flight, ...patch }, permit)).toBe(expected);
 });
+
+test.each([
+  ['another pilot', '00000000-0000-4000-8000-000000000002', true],
+  ['no pilot', undefined, false],
+])('a notice that names %s (%s) is outdated: %s', (_name, pilotId, expected) => {
+  const filedPlan = { ...filedPlanSchema.parse(flight), pilotId };
+  const currentFlight = { ...flight, pilotId: '00000000-0000-4000-8000-000000000003' };
+  expect(hasFlightChangedSinceFiling(currentFlight, { filedPlan })).toBe(expected);
+});

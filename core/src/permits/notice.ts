@@ -23,7 +23,10 @@ export function hasFlightChangedSinceFiling(
   flight: Flight,
   { filedPlan }: Pick<PermitApplication, 'filedPlan'>,
 ): boolean {
-  return filedPlan !== null && !isSameValue(filedPlan, filedPlanSchema.parse(flight));
+  if (filedPlan === null) return false;
+  // A notice that recorded no pilot is taken to be for the flight's present one.
+  const pilotId = filedPlan.pilotId ?? flight.pilotId;
+  return !isSameValue({ ...filedPlan, pilotId }, filedPlanSchema.parse(flight));
 }
 
 /** Null if one of `permits` was filed in time for the flight as it now is. */

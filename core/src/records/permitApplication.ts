@@ -13,6 +13,7 @@ export const filedPlanSchema = z.object({
   maxHeightM: z.int(),
   geometry: flightAreaSchema,
   droneId: makeOptional(idSchema),
+  pilotId: idSchema.nullish(),
 });
 
 export const permitApplicationSchema = z.object({
