@@ -1,5 +1,6 @@
 import { MS_PER_HOUR } from '@vencejo/core';
 import type { LonLat } from '@vencejo/core';
+import { eq } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
 import { describe, expect, it } from 'vitest';
 import { buildCircleRing, buildNotam, buildUasZone } from '../../../dev/providers/enaire';
@@ -153,6 +154,20 @@ describe('a refresh', () => {
         rejections: [expect.stringContaining('(BAD)'), expect.stringContaining('feature 2')],
       },
     ]);
+  });
+
+  it('does not clear the site of a new zone with a damaged vertex', async () => {
+    await refreshAllSources();
+    await server.db.delete(airspaceSources).where(eq(airspaceSources.source, 'aero'));
+    const damagedRing = RING.with(3, [NaN, NaN]);
+    await mirrorZones([
+      buildUasZone({ identifier: 'DAMAGED' }, damagedRing),
+      buildUasZone({ identifier: 'DISTANT' }, buildCircleRing([-6, 38], 1000)),
+    ]);
+    expect(await checkSite(CENTER)).toMatchObject({
+      verdict: 'permission_needed',
+      applies: { DAMAGED: 'maybe' },
+    });
   });
 
   it('keeps the stored version of a zone that has become unreadable', async () => {

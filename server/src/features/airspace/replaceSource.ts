@@ -60,7 +60,7 @@ async function writeDataset(
       summary.rejections.push(result.reason);
       writer.retainZone(result.key);
     }
-    if (result.status !== 'valid') continue;
+    if (result.status === 'excluded' || !result.zone) continue;
     const { geometry, bbox, updateDateTime } = result.zone;
     if (geometry) summary.extent = mergeBboxes(summary.extent ?? bbox, bbox);
     if (updateDateTime) summary.updateDateTimes.add(updateDateTime);

@@ -1,7 +1,7 @@
 import { bbox as computeTurfBbox } from '@turf/bbox';
 import { booleanClockwise } from '@turf/boolean-clockwise';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { doBboxesIntersect } from '@vencejo/core';
+import { doBboxesIntersect, padBbox } from '@vencejo/core';
 import type { Bbox } from '@vencejo/core';
 import type { MultiPolygon, Polygon, Position } from 'geojson';
 import { toObject } from './attributes';
@@ -25,6 +25,8 @@ export const COORDINATE_DECIMALS = 7;
 const COORDINATE_SCALE = 10 ** COORDINATE_DECIMALS;
 export const MIN_RING_LENGTH = 4;
 const CONTAINMENT_SAMPLE_COUNT = 8;
+/** Allows for the lost vertices, which can lie outside the readable ones. */
+const DAMAGED_SHAPE_MARGIN_M = 1000;
 
 export function doesBboxContain(outer: Bbox, inner: Bbox): boolean {
   return (
@@ -132,4 +134,25 @@ export function readShape(value: unknown): ZoneShape {
     );
   }
   return { geometry: toPolygonGeometry(polygons), bbox };
+}
+
+function listSpanishPositions(value: unknown): Position[] {
+  if (!Array.isArray(value)) return [];
+  const [longitude, latitude] = value;
+  if (typeof longitude !== 'number' || typeof latitude !== 'number')
+    return value.flatMap(listSpanishPositions);
+  const isInSpain = doesBboxContain(SPANISH_AIRSPACE_BBOX, [
+    longitude,
+    latitude,
+    longitude,
+    latitude,
+  ]);
+  return isInSpain ? [[longitude, latitude]] : [];
+}
+
+/** A box around the positions that remain readable in a geometry that `readShape` refuses. */
+export function locateDamagedShape(value: unknown): Bbox | null {
+  const { rings, coordinates } = toObject(value);
+  const positions = listSpanishPositions(rings ?? coordinates);
+  return positions.length > 0 ? padBbox(computeBbox([[positions]]), DAMAGED_SHAPE_MARGIN_M) : null;
 }

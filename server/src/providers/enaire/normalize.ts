@@ -1,5 +1,5 @@
 import { readAttributes, readText, toObject, truncateText } from './attributes';
-import { readShape } from './geometry';
+import { locateDamagedShape, readShape } from './geometry';
 import { notamReader } from './notams';
 import { InvalidFeatureError, MalformedGeometryError } from './types';
 import type {
@@ -18,7 +18,8 @@ import { dangerReader, natureReader } from './viewerZones';
 export type FeatureResult =
   | { status: 'valid'; zone: NormalizedZone }
   | { status: 'excluded' }
-  | { status: 'rejected'; key: string; reason: string };
+  /** `zone` has no shape, and is present if the damaged geometry still shows roughly where it is. */
+  | { status: 'rejected'; key: string; reason: string; zone: NormalizedZone | null };
 
 const READERS: Record<AirspaceSource, SourceReader> = {
   notam: notamReader,
@@ -73,22 +74,17 @@ function readFeatureShape(
   }
 }
 
-function normalizeFeature(
-  feature: unknown,
+function buildZone(
+  shape: ZoneShape,
   attributes: Attributes,
   reader: SourceReader,
   findAirfieldElevation: AirfieldElevationLookup,
-): FeatureResult {
-  if (reader.isExcluded?.(attributes)) return { status: 'excluded' };
-  const shape = readFeatureShape(feature, attributes, reader);
+): NormalizedZone {
   const fields = {
     ...DEFAULT_CONTENT,
     ...reader.readContent(attributes, shape, findAirfieldElevation),
   };
-  if (!shape.geometry && !fields.identifier && !fields.message) {
-    throw new InvalidFeatureError('the feature has no polygon, identifier or text');
-  }
-  const zone: NormalizedZone = {
+  return {
     ...shape,
     key: readKey(attributes),
     content: {
@@ -99,6 +95,20 @@ function normalizeFeature(
     },
     updateDateTime: readText(attributes, 'updateDateTime'),
   };
+}
+
+function normalizeFeature(
+  feature: unknown,
+  attributes: Attributes,
+  reader: SourceReader,
+  findAirfieldElevation: AirfieldElevationLookup,
+): FeatureResult {
+  if (reader.isExcluded?.(attributes)) return { status: 'excluded' };
+  const shape = readFeatureShape(feature, attributes, reader);
+  const zone = buildZone(shape, attributes, reader, findAirfieldElevation);
+  if (!shape.geometry && !zone.content.identifier && !zone.content.message) {
+    throw new InvalidFeatureError('the feature has no polygon, identifier or text');
+  }
   return { status: 'valid', zone };
 }
 
@@ -132,7 +142,10 @@ export async function* normalizeDataset(
       const label = readText(attributes, 'identifier', 'notamId', 'OBJECTID') || 'no identifier';
       const reason = `${dataset.name}, feature ${featureCount} (${truncateText(label, MAX_KEY_LENGTH)}): ${error.message}`;
       reasons.push(reason);
-      yield { status: 'rejected', key: readKey(attributes), reason };
+      const bbox = locateDamagedShape(toObject(feature).geometry);
+      const zone =
+        bbox && buildZone({ geometry: null, bbox }, attributes, reader, findAirfieldElevation);
+      yield { status: 'rejected', key: readKey(attributes), reason, zone };
     }
   }
   assertFewRejections(dataset, reasons, featureCount);
