@@ -104,6 +104,37 @@ test("a team pilot's first pull has the shared drone and no trace of the owner's
   expect(listIds(await pullPage(pilot))).toEqual([pilot.user.id, droneId]);
 });
 
+test("a team pilot's later pull has no trace of the owner's new flight", async () => {
+  const { owner, pilot } = await createTeamAccounts(server);
+  const droneId = await createRecord(owner, 'drone', buildDroneFields());
+  const { cursor } = await pullPage(pilot);
+  await createRecord(owner, 'flight', buildFlightFields({ droneId, status: 'planned' }));
+  expect(listIds(await pullPage(pilot, cursor))).toEqual([]);
+});
+
+test('a flight taken from a pilot reaches them as a deletion, also after later edits', async () => {
+  const { owner, pilot, teamId } = await createTeamAccounts(server);
+  const droneId = await createRecord(owner, 'drone', buildDroneFields({ teamId }));
+  const assignment = { pilotId: pilot.user.id };
+  const fields = buildFlightFields({ droneId, status: 'planned', ...assignment });
+  const id = await createRecord(owner, 'flight', fields);
+  const { cursor } = await pullPage(pilot);
+  await postChanges(
+    owner,
+    buildEdit('flight', id, { pilotId: owner.user.id }, assignment),
+    buildEdit('flight', id, { notes: 'Gusty' }, { notes: '' }),
+  );
+  expect((await pullPage(pilot, cursor)).records).toMatchObject([{ id, deleted: true }]);
+});
+
+test('a drone that is no longer shared reaches a team pilot as a deletion', async () => {
+  const { owner, pilot, teamId } = await createTeamAccounts(server);
+  const id = await createRecord(owner, 'drone', buildDroneFields({ teamId }));
+  const { cursor } = await pullPage(pilot);
+  await postChanges(owner, buildEdit('drone', id, { teamId: null }, { teamId }));
+  expect((await pullPage(pilot, cursor)).records).toMatchObject([{ id, deleted: true }]);
+});
+
 test('a malformed cursor is rejected', async () => {
   const account = await server.createAccount();
   await account.api.get('/sync').query({ since: 'yesterday' }).expect(400);

@@ -1,4 +1,5 @@
 import type { ChangeResult, Entity, Fields } from '@vencejo/core';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -36,6 +37,8 @@ export const records = pgTable(
     audience: text().$type<Audience>(),
     /** A team member, other than the owner, who reads and edits the record. */
     assigneeId: uuid(),
+    /** Earlier owners and assignees, whose phones may still hold a copy. */
+    formerEditorIds: uuid().array().notNull().default([]),
     revision: uuid().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
     updatedAt: timestamp({ withTimezone: true }).notNull(),
@@ -45,6 +48,9 @@ export const records = pgTable(
     index('records_owner_entity_index').on(table.ownerId, table.entity),
     // With `fastupdate`, every lookup would scan a pending list of up to 4 MB.
     index('records_references_index').using('gin', table.referencedIds).with({ fastupdate: 'off' }),
+    index('records_former_editors_index')
+      .using('gin', table.formerEditorIds)
+      .where(sql`${table.formerEditorIds} <> '{}'`),
   ],
 );
 export type RecordRow = typeof records.$inferSelect;

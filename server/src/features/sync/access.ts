@@ -4,6 +4,9 @@ import type { RecordRow } from '../../db/schema/records';
 export type Sharing = Pick<RecordRow, 'teamId' | 'audience' | 'assigneeId'>;
 type AccessFields = Sharing & Pick<RecordRow, 'ownerId'>;
 
+/** The entities whose audience, when they are shared, is every member. */
+const FLEET_ENTITIES: Entity[] = ['drone', 'maintenanceLog', 'maintenanceAction'];
+
 function isSharedWithTeamOf(user: User, row: AccessFields): boolean {
   return row.audience !== null && row.teamId === user.teamId;
 }
@@ -15,6 +18,15 @@ export function canWriteRecord(user: User, row: AccessFields): boolean {
 export function canReadRecord(user: User, row: AccessFields): boolean {
   if (canWriteRecord(user, row)) return true;
   return isSharedWithTeamOf(user, row) && (row.audience === 'members' || user.role !== 'pilot');
+}
+
+/**
+ * Whether a row of the user's or their team's streams can be on their phone, because they read it
+ * now or once did. A change of role resets the phone's copy, so only the present role counts.
+ */
+export function canHoldRecord(user: User, row: RecordRow): boolean {
+  if (canReadRecord(user, row) || user.role !== 'pilot') return true;
+  return FLEET_ENTITIES.includes(row.entity) || row.formerEditorIds.includes(user.id);
 }
 
 /** Whether records of `entity` are shared exactly as the record that they refer to is. */

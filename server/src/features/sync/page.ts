@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/client';
 import { records } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
 import { defineStatement } from '../../db/statement';
-import { canReadRecord } from './access';
+import { canHoldRecord, canReadRecord } from './access';
 import type { StreamPosition } from './revisions';
 
 /** A page ends at `rowCount` records, or with the record that takes it past `length` characters. */
@@ -80,7 +80,8 @@ export async function readPage(scope: PullScope, startPositions: StreamPosition[
     page.isFull = capacity.rowCount <= 0 || capacity.length <= 0;
     page.positions.push(getEndPosition(head, rows, page.isFull));
     // An unreadable record goes out as a tombstone, which a client new to the stream does not need.
-    page.rows.push(...rows.filter(row => version > 0 || canReadRecord(scope.user, row)));
+    const isNeeded = version > 0 ? canHoldRecord : canReadRecord;
+    page.rows.push(...rows.filter(row => isNeeded(scope.user, row)));
   }
   return page;
 }

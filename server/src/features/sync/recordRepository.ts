@@ -3,7 +3,7 @@ import type { Entity, Fields, SyncRecord, User } from '@vencejo/core';
 import { and, arrayContains, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { randomUUID } from 'node:crypto';
-import type { Queryable } from '../../db/client';
+import type { Queryable, Transaction } from '../../db/client';
 import { records, revisions } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
 import { createPlaceholders, defineStatement } from '../../db/statement';
@@ -52,11 +52,17 @@ const upsertRecord = defineStatement('upsert_record', db => {
   const updates = columnNames
     .filter(name => name !== 'id')
     .map(name => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]);
+  const formerEditorIds = sql`array(
+    select unnest(${records.formerEditorIds} || array[${records.ownerId}, ${records.assigneeId}])
+    except select unnest(array[excluded.owner_id, excluded.assignee_id, null]))`;
   return db
     .with(newRevision)
     .insert(records)
     .values({ ...row, version: sql`(select version from ${newRevision})` })
-    .onConflictDoUpdate({ target: records.id, set: Object.fromEntries(updates) });
+    .onConflictDoUpdate({
+      target: records.id,
+      set: { ...Object.fromEntries(updates), formerEditorIds },
+    });
 });
 
 /**
@@ -94,6 +100,7 @@ export async function writeRecord(scope: WriteScope, write: RecordWrite): Promis
     fieldsLength,
     referencedIds,
     deleted,
+    formerEditorIds: [],
     updatedAt: now,
     revision: randomUUID(),
     ...sharing,
@@ -137,8 +144,18 @@ export async function unshareRecords(
     update ${records}
     set fields = jsonb_set(fields, '{teamId}', 'null', create_if_missing => false),
       audience = null, assignee_id = null,
+      former_editor_ids = array_remove(former_editor_ids || assignee_id, null),
       revision = shared.revision, version = shared.version, updated_at = ${now}
     from shared where ${records.id} = shared.id`);
+}
+
+/** The column only routes tombstones, so changing it needs no revision. */
+export async function removeFormerEditor(transaction: Transaction, userId: string): Promise<void> {
+  const { formerEditorIds } = records;
+  await transaction
+    .update(records)
+    .set({ formerEditorIds: sql`array_remove(${formerEditorIds}, ${userId})` })
+    .where(and(sql`${formerEditorIds} <> '{}'`, arrayContains(formerEditorIds, [userId])));
 }
 
 /** A record that `user` may no longer read is reported as deleted. */

@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context';
 import { loadUser } from '../account/loadUser';
 import type { ServerFeature } from '../feature';
+import { removeFormerEditor } from '../sync/recordRepository';
 import { deleteTeamData } from './accountDeletion';
 import { approvalHandler } from './approvalHandler';
 import { parentWriteHandler } from './parentWriteHandler';
@@ -19,6 +20,7 @@ export function createTeamFeature(context: AppContext): ServerFeature {
     async deleteUserData(transaction, { id }) {
       const user = await loadUser(transaction, id);
       await deleteTeamData({ transaction, user, now: context.getNow() });
+      await removeFormerEditor(transaction, id);
     },
   };
 }
