@@ -7,7 +7,7 @@ function isKeyOf<Table extends object>(table: Table, key: string): key is keyof 
   return Object.hasOwn(table, key);
 }
 
-export function describeErrorCode(code: string): string {
+function describeErrorCode(code: string): string {
   return i18n.t(`errors.${isKeyOf(en.errors, code) ? code : 'unknown'}`);
 }
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export const PROJECT_DIRECTORY = join(import.meta.dirname, '../../..');
+const PROJECT_DIRECTORY = join(import.meta.dirname, '../../..');
 export const BUILT_ENTRY_PATH = 'server/dist/main.js';
 const SOURCE_ARGUMENTS = ['--import', 'tsx', 'server/src/main.ts'];
 const LOG_POLL_INTERVAL_MS = 10;

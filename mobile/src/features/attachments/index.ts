@@ -1,5 +1,4 @@
 export { AttachmentsProvider, useAttachmentFiles } from './AttachmentsProvider';
 export { AttachmentRow } from './components/AttachmentRow';
 export { AttachmentsField } from './components/AttachmentsField';
-export { isImageAttachment } from './recordAttachments';
 export { useWaitingUploads } from './hooks/useWaitingUploads';

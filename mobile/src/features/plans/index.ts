@@ -1,5 +1,4 @@
 export { LimitNotice } from './components/LimitNotice';
-export { useAllowance } from './hooks/useAllowance';
 export { useLimitGate } from './hooks/useLimitGate';
 export { usePlanActivation } from './hooks/usePlanActivation';
 export { useReportClaim } from './hooks/useReportClaim';

@@ -3,7 +3,7 @@ import type { ActivityPage, ActivityQuery, User } from '@vencejo/core';
 import { and, desc, eq, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { activityEvents, approvals } from '../../db/schema/team';
-import { defineStatement } from '../../db/statement';
+import { createPlaceholders, defineStatement } from '../../db/statement';
 import { assertPermitted, requireTeamId } from './teamScope';
 import type { TeamScope } from './teamScope';
 
@@ -32,11 +32,21 @@ const selectEvents = defineStatement('select_activity_events', db => {
     .limit(ACTIVITY_PAGE_SIZE + 1);
 });
 
+const insertEvent = defineStatement('insert_activity_event', db =>
+  db.insert(activityEvents).values({
+    ...createPlaceholders(['teamId', 'actorId', 'actorName', 'verb', 'at']),
+    ...createPlaceholders(['targetId', 'targetName', 'targetUserId', 'inviteId', 'approvalId']),
+  }),
+);
+
 export async function recordActivity(
   { transaction, team, user, now }: TeamScope,
   event: NewEvent,
 ): Promise<void> {
-  await transaction.insert(activityEvents).values({
+  await insertEvent(transaction, {
+    targetUserId: null,
+    inviteId: null,
+    approvalId: null,
     ...event,
     teamId: team.id,
     actorId: user.id,

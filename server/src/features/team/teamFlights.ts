@@ -6,6 +6,7 @@ import { records } from '../../db/schema/records';
 import type { RecordRow } from '../../db/schema/records';
 import { users } from '../../db/schema/users';
 import { HttpError } from '../../http/errors';
+import { findRecords } from '../sync/recordLookup';
 import { writeRecord } from '../sync/recordRepository';
 import type { TeamScope } from './teamScope';
 
@@ -40,12 +41,9 @@ export async function loadTeamFlight(
   scope: TeamScope,
   flightId: string,
 ): Promise<{ row: RecordRow; flight: EntityFields<'flight'> }> {
-  const [row] = await findMemberFlights(
-    scope,
-    eq(records.id, flightId),
-    matchField('teamId', scope.team.id),
-  );
-  if (!row) throw new HttpError(404, 'flight_not_in_team', `The team has no flight ${flightId}`);
+  const [row] = await findRecords(scope.transaction, [flightId]);
+  if (row?.entity !== 'flight' || row.fields.teamId !== scope.team.id)
+    throw new HttpError(404, 'flight_not_in_team', `The team has no flight ${flightId}`);
   return { row, flight: flightSchema.parse(row.fields) };
 }
 

@@ -56,10 +56,10 @@ export function assertPermitted(isPermitted: boolean): void {
 }
 
 /**
- * Throws `plan_limit` unless the owner's plan covers the team's seats and `addedSeatCount` more.
- * A lapsed plan has no seats, so it always fails.
+ * Throws `plan_limit` if the owner's plan has lapsed or has no room for `addedSeatCount` more seats.
  */
 export async function enforceTeamPlan(scope: TeamScope, addedSeatCount = 0): Promise<void> {
+  if (scope.team.isActive && addedSeatCount === 0) return;
   const owner = await loadUser(scope.transaction, scope.team.ownerId);
   await enforceLimit({ ...scope, user: owner }, 'seats', addedSeatCount);
 }
