@@ -15,6 +15,7 @@ export interface DeviceState {
   isLocationDenied: boolean;
   isCameraDenied: boolean;
   isNotificationDenied: boolean;
+  hasAskedForNotifications: boolean;
   purchaseOutcome: PurchaseResult['status'];
   notifications: ReminderNotification[];
   lastOpenedUrl: string | null;
@@ -41,6 +42,7 @@ const DEFAULT_STATE: DeviceState = {
   isLocationDenied: false,
   isCameraDenied: false,
   isNotificationDenied: false,
+  hasAskedForNotifications: false,
   purchaseOutcome: 'purchased',
   notifications: [],
   lastOpenedUrl: null,

@@ -87,6 +87,35 @@ test('acceptance 12: a credential that expires in 7 days gets its notifications'
     .toEqual(['Your licence expires in 7 days', 'Your licence expires tomorrow']);
 });
 
+test('the app asks for notifications only once a reminder exists', async ({ app }) => {
+  const hasAsked = async () => (await app.getDeviceState()).hasAskedForNotifications;
+  const account = await app.createPilot();
+  await createRecord(account, 'credential', buildCredentialFields({ expiresOn: null }));
+  await app.signIn(account);
+  await openSavedCredential(app);
+  await app.pickDate(app.t('credentials.expiresOn'), `${new Date().getFullYear() + 2}-06-01`);
+  expect(await hasAsked()).toBe(false);
+  await app.getButton(app.t('common.save')).click();
+  await expect.poll(hasAsked).toBe(true);
+});
+
+test('a PDF that another phone attached opens in the viewer', async ({ app, page }) => {
+  await page.setContent('<h1>Remote pilot certificate</h1>');
+  const content = await page.pdf();
+  const account = await app.createPilot();
+  const attachments = [await uploadAttachment(account, content)];
+  await createRecord(account, 'credential', buildCredentialFields({ attachments }));
+  await app.signIn(account);
+  await openCredentials(app);
+  await app.getButton(/^licence\.pdf/).click();
+  const shownFile = await page.getByTitle('PDF').evaluate(async (frame: HTMLIFrameElement) => {
+    const { size, type } = await (await fetch(frame.src)).blob();
+    return { size, type };
+  });
+  expect(shownFile).toEqual({ size: content.length, type: 'application/pdf' });
+  await app.saveScreenshot('credentials-pdf');
+});
+
 test('a reminder opens its credential', async ({ app }) => {
   await signInWithCredential(app, 30);
   await expect.poll(() => listNotificationTitles(app)).toHaveLength(2);

@@ -172,3 +172,15 @@ test('the take-off sheet closes when the approval is withdrawn', async ({ app })
   await triggerSync(app);
   await expect(app.getText(app.t('flights.takeOff.title'))).toBeHidden();
 });
+
+test("a finding's Edit the plan brings the plan's fields into view", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signInWithFlight(app, { droneId: null });
+  await openFlightFromLogbook(app);
+  await page
+    .getByTestId('briefing')
+    .getByRole('button', { name: /^Drone/ })
+    .click();
+  await app.getButton('Edit the plan').click();
+  await expect(getHeightField(app)).toBeInViewport();
+});

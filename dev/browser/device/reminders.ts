@@ -6,7 +6,9 @@ import type {
 import { getDeviceState, updateDeviceState } from '../deviceState';
 
 async function getPermission(): Promise<NotificationPermission> {
-  return getDeviceState().isNotificationDenied ? 'denied' : 'granted';
+  const { isNotificationDenied, hasAskedForNotifications } = getDeviceState();
+  if (isNotificationDenied) return 'denied';
+  return hasAskedForNotifications ? 'granted' : 'undetermined';
 }
 
 /** A notification whose time has passed counts as displayed. */
@@ -22,7 +24,10 @@ function listWithoutPending(ids: string[]): ReminderNotification[] {
 
 export const reminders: Reminders = {
   getPermission,
-  requestPermission: getPermission,
+  requestPermission() {
+    updateDeviceState({ hasAskedForNotifications: true });
+    return getPermission();
+  },
   getPendingIds: async () =>
     getDeviceState()
       .notifications.filter(isPending)
