@@ -26,7 +26,6 @@ test('acceptance 3: a polygon over a restricted zone names it and stores a ZoneH
 
 test('a conflict clears with height and time, and the verdict is stale after an offline restart', async ({
   app,
-  page,
   planner,
   pilot,
 }) => {

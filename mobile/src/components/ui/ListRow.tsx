@@ -124,7 +124,7 @@ export function SwitchRow({ value, onChange, ...content }: ToggleRowProps): Reac
 
 export function KeyValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row wrap gap="lg" align="flex-start" style={styles.keyValue}>
+    <Row wrap rowGap={0} align="flex-start" style={styles.keyValue}>
       <Text color="textSecondary">{label}</Text>
       <Text variant="bodyStrong" align="right" style={styles.value}>
         {value}
@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
   row: { minHeight: sizes.control, paddingVertical: spacing.md },
   labels: { gap: 2 },
   switchLabel: { flex: 1 },
-  keyValue: { paddingVertical: spacing.md, rowGap: 0 },
-  value: { flexBasis: '38%', flexGrow: 1, lineHeight: 22 },
+  keyValue: { paddingVertical: spacing.md },
+  value: { flexGrow: 1, maxWidth: '100%', lineHeight: 22 },
 });

@@ -21,13 +21,19 @@ export function Stack({ gap, align, justify, fill, style, ...props }: StackProps
   return <View {...props} style={[layout, style]} />;
 }
 
-export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
+interface RowProps extends StackProps {
+  wrap?: boolean;
+  /** Replaces `gap` between wrapped lines. */
+  rowGap?: number;
+}
+
+export function Row({ wrap, rowGap, style, ...props }: RowProps): ReactNode {
   return (
     <Stack
       gap="sm"
       align="center"
       {...props}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap', rowGap }, style]}
     />
   );
 }
@@ -39,7 +45,7 @@ export function SplitRow({
   ...props
 }: Pick<StackProps, 'children' | 'align' | 'fill'> & { trailing: ReactNode }): ReactNode {
   return (
-    <Row wrap {...props} style={styles.splitRow}>
+    <Row wrap rowGap={spacing.xs} {...props}>
       <View style={styles.splitText}>{children}</View>
       {trailing}
     </Row>
@@ -47,6 +53,5 @@ export function SplitRow({
 }
 
 const styles = StyleSheet.create({
-  splitRow: { rowGap: spacing.xs },
   splitText: { flexBasis: 152, flexGrow: 1, flexShrink: 1 },
 });

@@ -96,7 +96,7 @@ export function ContextPicker({ flight, onChange }: ContextPickerProps): ReactNo
   return (
     <>
       <Touchable onPress={openSheet} style={[styles.gutters, styles.bar]}>
-        <Row wrap justify="space-between" style={styles.barContent}>
+        <Row wrap justify="space-between" rowGap={0}>
           <Text color="textSecondary">{t('assistant.context.title')}</Text>
           <Row style={styles.choice}>
             <Text variant="bodyStrong" color="accent" numberOfLines={2}>
@@ -122,7 +122,6 @@ export function ContextPicker({ flight, onChange }: ContextPickerProps): ReactNo
 const styles = StyleSheet.create({
   gutters: { paddingHorizontal: spacing.lg },
   bar: { borderBottomWidth: 1, borderColor: colors.border },
-  barContent: { rowGap: 0 },
   choice: { maxWidth: '100%' },
   empty: { paddingVertical: spacing.lg },
 });

@@ -83,7 +83,7 @@ export function HomeView({
         <Text variant="bodyStrong" color="textInverse" numberOfLines={1}>
           {t('home.greeting', { name: firstName })}
         </Text>
-        <Text variant="display" color="textInverse" role="heading">
+        <Text variant="display" allowFontScaling={false} color="textInverse" role="heading">
           {t('home.headline')}
         </Text>
       </SkyHero>

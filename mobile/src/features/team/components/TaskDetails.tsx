@@ -48,7 +48,7 @@ export function TaskDetails({ task }: { task: TeamTask }): ReactNode {
   const { status, dueDate, flightId, flightTitle } = task;
   if (status === 'done' || (!dueDate && !flightTitle)) return null;
   return (
-    <Row wrap style={styles.details}>
+    <Row wrap rowGap={0} style={styles.details}>
       {dueDate && <DueBadge dueDate={dueDate} />}
       {flightTitle && <FlightBadge flightId={flightId} title={flightTitle} />}
     </Row>
@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
     marginTop: -spacing.md,
     minHeight: sizes.touchTarget,
     alignContent: 'center',
-    rowGap: 0,
   },
   flight: { flexShrink: 1, paddingVertical: spacing.sm },
 });
