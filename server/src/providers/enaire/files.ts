@@ -2,6 +2,7 @@ import { JSONParser } from '@streamparser/json';
 import { fileTypeFromFile } from 'file-type';
 import StreamZip from 'node-stream-zip';
 import { createReadStream } from 'node:fs';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { assertGeographicReference, assertNoServiceError, isTruncated } from './document';
 import type { Attributes, Dataset } from './types';
@@ -42,7 +43,9 @@ async function* openFile(path: string): AsyncGenerator<JsonStream> {
   const extension = (await fileTypeFromFile(path))?.ext;
   if (extension === 'zip') return yield* openZipEntries(path);
   const bytes = createReadStream(path);
-  yield { name: path, chunks: extension === 'gz' ? bytes.compose(createGunzip()) : bytes };
+  // The reader gets the pipeline's errors. `compose` can lose one for a truncated file, and hang.
+  const chunks = extension === 'gz' ? pipeline(bytes, createGunzip(), () => undefined) : bytes;
+  yield { name: path, chunks };
 }
 
 /** Yields each element of `features` as it is parsed, and collects other members in `document`. */
