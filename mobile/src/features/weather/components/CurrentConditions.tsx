@@ -36,14 +36,16 @@ export function CurrentConditions({
   const kp = formatValue('kp', findKpSlot(weather.kp?.slots ?? [], nowMs)?.kp);
   return (
     <Stack gap="md" style={styles.strip} testID="weather-current">
-      <Row gap="md">
-        <Icon icon={SKY_ICONS[isDaylight ? 'day' : 'night'][sky]} size={36} color="navy" />
-        <Stack fill>
-          <Text variant="caption" color="textSecondary">
-            {t('weather.now')}
-          </Text>
-          <Text variant="subheading">{t(`weather.sky.${sky}`)}</Text>
-        </Stack>
+      <Row wrap justify="space-between">
+        <Row gap="md" style={styles.sky}>
+          <Icon icon={SKY_ICONS[isDaylight ? 'day' : 'night'][sky]} size={36} color="navy" />
+          <Stack style={styles.sky}>
+            <Text variant="caption" color="textSecondary">
+              {t('weather.now')}
+            </Text>
+            <Text variant="subheading">{t(`weather.sky.${sky}`)}</Text>
+          </Stack>
+        </Row>
         {current && <Text variant="title">{formatValue('temperature', current.temperatureC)}</Text>}
       </Row>
       <ValueGrid
@@ -58,5 +60,6 @@ export function CurrentConditions({
 }
 
 const styles = StyleSheet.create({
+  sky: { flexShrink: 1, maxWidth: '100%' },
   strip: { backgroundColor: colors.accentTint, borderRadius: radii.control, padding: spacing.md },
 });
