@@ -1,12 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import type { Queryable } from '../src/db/client';
-import {
-  commitTransaction,
-  runInSavepoint,
-  runOnConnection,
-  runTransaction,
-} from '../src/db/transaction';
+import { commitWith, runInSavepoint, runOnConnection, runTransaction } from '../src/db/transaction';
 import { startTestServer } from './support/testServer';
 import type { TestServer } from './support/testServer';
 
@@ -54,11 +49,10 @@ test('a task that ignores a failed statement is not reported as committed', asyn
 
 test('a commit sent together with a failing statement commits nothing', async () => {
   const outcome = runTransaction(server.db, transaction =>
-    Promise.all([
-      insertNumber(transaction, 1),
-      insertNumber(transaction, INVALID_NUMBER),
-      commitTransaction(transaction),
-    ]),
+    commitWith(
+      transaction,
+      Promise.all([insertNumber(transaction, 1), insertNumber(transaction, INVALID_NUMBER)]),
+    ),
   );
   await expect(outcome).rejects.toThrow('insert into numbers');
   expect(await listNumbers()).toEqual([]);

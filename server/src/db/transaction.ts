@@ -8,6 +8,10 @@ import type { Connection, Database, Transaction } from './client';
 /** One instance per client, so that `defineStatement` builds each statement once for it. */
 const connections = new WeakMap<pg.PoolClient, Connection>();
 
+function isInTransaction(client: pg.PoolClient): boolean {
+  return client.getTransactionStatus() !== 'I';
+}
+
 /** `task` must not use the pool, or concurrent tasks could exhaust it and wait for each other. */
 export async function runOnConnection<Result>(
   db: Database,
@@ -19,8 +23,7 @@ export async function runOnConnection<Result>(
   try {
     return await task(connection);
   } finally {
-    const isInTransaction = client.getTransactionStatus() !== 'I';
-    client.release(isInTransaction);
+    client.release(isInTransaction(client));
   }
 }
 
@@ -42,10 +45,24 @@ async function runAfterCommand<Result>(
   return taskOutcome;
 }
 
-/** A task can call this beside its last statements, to save the round trip of the final commit. */
-export async function commitTransaction(transaction: Transaction): Promise<void> {
-  const { command } = await runCommand(transaction, 'commit');
-  if (command !== 'COMMIT') throw new Error('A failed statement rolled the transaction back');
+function unwrapOutcome<Value>(outcome: PromiseSettledResult<Value>): Value {
+  if (outcome.status === 'rejected') throw outcome.reason;
+  return outcome.value;
+}
+
+/** Commits in the same round trip as a task's `lastStatements`, which must all have been sent. */
+export async function commitWith<Result>(
+  transaction: Transaction,
+  lastStatements: Promise<Result> | Result,
+): Promise<Result> {
+  const [statementsOutcome, commitOutcome] = await Promise.allSettled([
+    lastStatements,
+    runCommand(transaction, 'commit'),
+  ]);
+  const result = unwrapOutcome(statementsOutcome);
+  if (unwrapOutcome(commitOutcome).command !== 'COMMIT')
+    throw new Error('A failed statement rolled the transaction back');
+  return result;
 }
 
 /**
@@ -59,11 +76,8 @@ export function runTransactionFrom<State, Result>(
 ): Promise<Result> {
   return runOnConnection(db, async transaction => {
     try {
-      const outcome = await runAfterCommand(transaction, 'begin', start);
-      if (outcome.status === 'rejected') throw outcome.reason;
-      const result = await task(outcome.value);
-      if (transaction.$client.getTransactionStatus() !== 'I') await commitTransaction(transaction);
-      return result;
+      const result = await task(unwrapOutcome(await runAfterCommand(transaction, 'begin', start)));
+      return isInTransaction(transaction.$client) ? await commitWith(transaction, result) : result;
     } catch (error) {
       await runCommand(transaction, 'rollback');
       throw error;

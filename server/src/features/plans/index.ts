@@ -2,7 +2,7 @@ import { reportClaimSchema } from '@vencejo/core';
 import type { Account } from '@vencejo/core';
 import type { Router } from 'express';
 import type { AppContext } from '../../context';
-import { commitTransaction } from '../../db/transaction';
+import { commitWith } from '../../db/transaction';
 import { getCallerId } from '../../http/caller';
 import { parseInput } from '../../http/errors';
 import { runWithAccountLock } from '../account/lockAccount';
@@ -14,10 +14,7 @@ import { loadUsage } from './usage';
 async function claimReport(account: LockedAccount, reportId: string): Promise<Account> {
   const { transaction, user, now } = account;
   await claimMonthlyUsage(account, 'reports', reportId);
-  const [usage] = await Promise.all([
-    loadUsage(transaction, user, now),
-    commitTransaction(transaction),
-  ]);
+  const usage = await commitWith(transaction, loadUsage(transaction, user, now));
   return { user, usage };
 }
 

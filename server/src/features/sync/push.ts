@@ -1,6 +1,6 @@
 import type { Change, ChangeResult, PushRequest, PushResponse } from '@vencejo/core';
 import type { AppContext } from '../../context';
-import { commitTransaction, runInSavepoint } from '../../db/transaction';
+import { commitWith, runInSavepoint } from '../../db/transaction';
 import { HttpError } from '../../http/errors';
 import { runWithAccountLock } from '../account/lockAccount';
 import type { LockedAccount } from '../account/lockAccount';
@@ -72,13 +72,15 @@ async function commitPush(
 ): Promise<PushResponse> {
   const { transaction, user, now } = account;
   const recordIds = changes.map(change => change.recordId);
-  const [, rows, checkpoint, usage] = await Promise.all([
-    saveChangeResults(account, results),
-    findRecords(transaction, recordIds),
-    loadCheckpoint(transaction, user),
-    loadUsage(transaction, user, now),
-    commitTransaction(transaction),
-  ]);
+  const [, rows, checkpoint, usage] = await commitWith(
+    transaction,
+    Promise.all([
+      saveChangeResults(account, results),
+      findRecords(transaction, recordIds),
+      loadCheckpoint(transaction, user),
+      loadUsage(transaction, user, now),
+    ]),
+  );
   return {
     results,
     records: rows.filter(row => canReadRecord(user, row)).map(row => toSyncRecord(user, row)),
