@@ -4,7 +4,6 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'lucide-react-native',
-  'color',
   'flatbush',
   'flatqueue',
   'robust-predicates',

@@ -41,7 +41,7 @@ async function runAfterCommand<Result>(
     runCommand(connection, command),
     task(connection),
   ]);
-  if (commandOutcome.status === 'rejected') throw commandOutcome.reason;
+  unwrapOutcome(commandOutcome);
   return taskOutcome;
 }
 

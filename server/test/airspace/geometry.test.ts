@@ -1,7 +1,11 @@
 import type { LonLat } from '@vencejo/core';
 import { describe, expect, it } from 'vitest';
 import { createOutline } from '../../src/features/airspace/outlines';
-import { readShape } from '../../src/providers/enaire/geometry';
+import {
+  doesBboxContain,
+  locateDamagedShape,
+  readShape,
+} from '../../src/providers/enaire/geometry';
 
 function buildClockwiseSquare(west: number, south: number, size: number): LonLat[] {
   const [east, north] = [west + size, south + size];
@@ -78,5 +82,29 @@ describe('createOutline', () => {
   it('keeps a valid ring for a zone smaller than a pixel', () => {
     const outline = createOutline({ type: 'Polygon', coordinates: [SUBPIXEL_SHELL] }, 'coarse');
     expect(outline?.coordinates[0]).toHaveLength(4);
+  });
+});
+
+describe('locateDamagedShape', () => {
+  const rings = [
+    [
+      [-3, 40],
+      [null, 40],
+      [-2.9, 40.1],
+      [-3, 40],
+    ],
+  ];
+  const polygon = { type: 'Polygon', coordinates: rings };
+
+  it.each([
+    ['Esri rings', { rings }],
+    ['a Polygon', polygon],
+    ['a GeometryCollection', { type: 'GeometryCollection', geometries: [polygon] }],
+  ])('encloses the readable vertices of %s', (_name, geometry) => {
+    expect(doesBboxContain(locateDamagedShape(geometry)!, [-3, 40, -2.9, 40.1])).toBe(true);
+  });
+
+  it('cannot place an absent geometry', () => {
+    expect(locateDamagedShape(null)).toBeNull();
   });
 });

@@ -137,7 +137,11 @@ export function readShape(value: unknown): ZoneShape {
 }
 
 function listSpanishPositions(value: unknown): Position[] {
-  if (!Array.isArray(value)) return [];
+  if (!Array.isArray(value)) {
+    const { rings, coordinates, geometries } = toObject(value);
+    const parts = rings ?? coordinates ?? geometries;
+    return parts ? listSpanishPositions(parts) : [];
+  }
   const [longitude, latitude] = value;
   if (typeof longitude !== 'number' || typeof latitude !== 'number')
     return value.flatMap(listSpanishPositions);
@@ -152,7 +156,6 @@ function listSpanishPositions(value: unknown): Position[] {
 
 /** A box around the positions that remain readable in a geometry that `readShape` refuses. */
 export function locateDamagedShape(value: unknown): Bbox | null {
-  const { rings, coordinates } = toObject(value);
-  const positions = listSpanishPositions(rings ?? coordinates);
+  const positions = listSpanishPositions(value);
   return positions.length > 0 ? padBbox(computeBbox([[positions]]), DAMAGED_SHAPE_MARGIN_M) : null;
 }
